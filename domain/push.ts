@@ -1,0 +1,25 @@
+/** The kinds of notification that a member can turn off. */
+export const OPTIONAL_PUSH_KINDS = ['match', 'message', 'request', 'lounge'] as const;
+export type OptionalPushKind = (typeof OPTIONAL_PUSH_KINDS)[number];
+export type PushKind = OptionalPushKind | 'application' | 'account';
+
+export interface PushEvent {
+  /** The same when a delivery is repeated, so that a provider can collapse the two. */
+  id: string;
+  kind: PushKind;
+  title: string;
+  body: string;
+  /** The route that a tap opens. */
+  path: string;
+}
+
+/** `preferences/{uid}`, written by its owner. */
+export type Preferences = Record<OptionalPushKind, boolean> & { previews: boolean };
+
+export const DEFAULT_PREFERENCES: Preferences = {
+  match: true,
+  message: true,
+  request: true,
+  lounge: true,
+  previews: false,
+};

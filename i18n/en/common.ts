@@ -1,0 +1,32 @@
+export const text = {
+  appName: 'Akoma',
+  back: 'Back',
+  cancel: 'Cancel',
+  close: 'Close',
+  continue: 'Continue',
+  done: 'Done',
+  edit: 'Edit',
+  retry: 'Retry',
+  save: 'Save',
+  required: 'Fill this in to continue.',
+  tooShort: 'Write at least {{min, number}} characters.',
+  tooLong: 'Keep it to {{max, number}} characters or fewer.',
+  tiers: { free: 'Free', deluxe: 'Deluxe', vip: 'VIP' },
+};
+
+export const errors = {
+  invalidInput: '{{reason}}',
+  malformed: 'Something in that request was missing or not valid. Nothing was changed.',
+  unknownOperation: 'This version of Akoma is out of date. Please update the app.',
+  signedOut: 'Please sign in to continue.',
+  forbidden: 'Your account can’t do that.',
+  needsDeluxe: 'That comes with Deluxe and VIP.',
+  needsVip: 'That comes with VIP.',
+  memberUnavailable: 'This member isn’t available.',
+  tooFast: 'You can do that {{limit, number}} times an hour. Please try again a little later.',
+  busy: 'Akoma is busy right now. Please try again.',
+  notConfigured: 'That isn’t available in this version of Akoma.',
+  offline: 'You’re offline. Check your connection and try again.',
+  unreachable: 'We can’t reach Akoma right now. Please try again.',
+  internal: 'Something went wrong on our side. Please try again.',
+};
