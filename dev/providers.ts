@@ -1,0 +1,4 @@
+import type { Settings } from '@/domain/settings';
+
+/** The folder of each local provider that `npm start` and `npm test` build with. */
+export const DEV_PROVIDERS: Settings['providers'] = {};
