@@ -1,8 +1,8 @@
 import { defineConfig } from 'vitest/config';
 import { fromRoot, ROOT } from './scripts/lib/paths';
-import { moduleAliases } from './scripts/lib/settings';
+import { EXAMPLE_SETTINGS, moduleAliases } from './scripts/lib/settings';
 
-const settingsFile = fromRoot(process.env.AKOMA_SETTINGS ?? 'settings.example.json');
+const settingsFile = fromRoot(process.env.AKOMA_SETTINGS ?? EXAMPLE_SETTINGS);
 
 const project = (name: string, folders: string[]) => ({
   extends: true as const,

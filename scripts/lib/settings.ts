@@ -2,6 +2,8 @@ import { readFileSync } from 'node:fs';
 import { PROVIDER_NAMES, type Settings } from '../../domain/settings';
 import { fromRoot } from './paths';
 
+export const EXAMPLE_SETTINGS = fromRoot('settings.example.json');
+
 export const chosenSettingsFile = () => fromRoot(process.env.AKOMA_SETTINGS ?? 'settings.json');
 
 export const readSettings = (file: string): Settings => JSON.parse(readFileSync(file, 'utf8'));
