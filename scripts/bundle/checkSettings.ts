@@ -35,10 +35,12 @@ export function checkSettings(file: string) {
   }
 }
 
+// A release lacks the other two: the overlay is for developers, and Apple's own service is built in.
+const NEEDED = PROVIDER_NAMES.filter((name) => name !== 'overlay' && name !== 'apple');
+
 /** What someone should know before shipping a build made from these settings. */
 export function warningsAbout({ providers, emulators, sentryDsn }: Settings) {
-  // The overlay is a developer's tool, which a release is meant to lack.
-  const unset = PROVIDER_NAMES.filter((name) => name !== 'overlay' && !providers[name]);
+  const unset = NEEDED.filter((name) => !providers[name]);
   const local = PROVIDER_NAMES.filter((name) =>
     fromRoot(providers[name] ?? '').startsWith(`${fromRoot('dev')}/`),
   );

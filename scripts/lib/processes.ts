@@ -3,6 +3,7 @@ import { existsSync } from 'node:fs';
 import path from 'node:path';
 import { createInterface } from 'node:readline';
 import { setTimeout as sleep } from 'node:timers/promises';
+import { stripVTControlCharacters } from 'node:util';
 import { defer, fail, isStopping, Problem } from './lifecycle';
 import { fromRoot, ROOT } from './paths';
 
@@ -46,7 +47,11 @@ function launch([program, ...args]: Command, { env, cwd = ROOT, print = console.
   });
   const { pid } = child;
   if (!pid) throw new Problem(`${program} could not be started.`);
-  for (const input of [child.stdout, child.stderr]) createInterface({ input }).on('line', print);
+  for (const input of [child.stdout, child.stderr]) {
+    createInterface({ input }).on('line', (line) =>
+      print(process.stdout.isTTY ? line : stripVTControlCharacters(line)),
+    );
+  }
 
   const terminate = tripwire('TERM', pid);
   child.on('exit', () => terminate.end());

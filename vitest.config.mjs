@@ -1,17 +1,21 @@
+import * as tsx from 'tsx/cjs/api';
 import { defineConfig } from 'vitest/config';
-import { fromRoot, ROOT } from './scripts/lib/paths';
-import { EXAMPLE_SETTINGS, moduleAliases } from './scripts/lib/settings';
 
-const settingsFile = fromRoot(process.env.AKOMA_SETTINGS ?? EXAMPLE_SETTINGS);
+const { EXAMPLE_SETTINGS, moduleAliases } = tsx.require(
+  './scripts/lib/settings.ts',
+  import.meta.url,
+);
 
-const project = (name: string, folders: string[]) => ({
-  extends: true as const,
+const aliases = moduleAliases(process.env.AKOMA_SETTINGS ?? EXAMPLE_SETTINGS);
+
+const project = (name, folders) => ({
+  extends: true,
   test: { name, include: folders.map((folder) => `test/${folder}/**/*.test.ts`) },
 });
 
 export default defineConfig({
   cacheDir: '.akoma/cache/vite',
-  resolve: { alias: { ...moduleAliases(settingsFile), '@': ROOT } },
+  resolve: { alias: { ...aliases, '@': import.meta.dirname } },
   test: {
     reporters: 'verbose',
     maxWorkers: 2,
