@@ -14,7 +14,11 @@ export interface PushEvent {
 }
 
 /** `preferences/{uid}`, written by its owner. */
-export type Preferences = Record<OptionalPushKind, boolean> & { previews: boolean };
+export type Preferences = Record<OptionalPushKind, boolean> & {
+  previews: boolean;
+  /** A request that holds one of these is put out of sight. */
+  hiddenWords: string[];
+};
 
 export const DEFAULT_PREFERENCES: Preferences = {
   match: true,
@@ -22,4 +26,5 @@ export const DEFAULT_PREFERENCES: Preferences = {
   request: true,
   lounge: true,
   previews: false,
+  hiddenWords: [],
 };

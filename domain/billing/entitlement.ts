@@ -1,0 +1,28 @@
+export const TIERS = ['free', 'deluxe', 'vip'] as const;
+export type Tier = (typeof TIERS)[number];
+export type PaidTier = Exclude<Tier, 'free'>;
+
+/** `entitlements/{uid}` */
+export interface Entitlement {
+  userId: string;
+  tier: PaidTier;
+  /** When access ends, a grace period included. */
+  expiresAt: number;
+  willRenew: boolean;
+  productId: string;
+}
+
+type Held = Pick<Entitlement, 'tier' | 'expiresAt'> | null;
+
+export function tierAt(entitlement: Held, now: number): Tier {
+  return entitlement && now < entitlement.expiresAt ? entitlement.tier : 'free';
+}
+
+export function includesTier(held: Tier, needed: Tier): boolean {
+  return TIERS.indexOf(held) >= TIERS.indexOf(needed);
+}
+
+/** Until when the features of `tier` hold, or 0 if the entitlement never gave them. */
+export function heldUntil(entitlement: Held, tier: PaidTier): number {
+  return entitlement && includesTier(entitlement.tier, tier) ? entitlement.expiresAt : 0;
+}

@@ -1,0 +1,68 @@
+import type { Point } from '../geo';
+import type { Listing } from '../member/listing';
+import { GENDERS, type Gender } from '../profile/profile';
+import { cellOf } from './cells';
+
+/** Enough about one member to filter and rank them without reading their listing. */
+export interface RosterEntry extends Point {
+  id: string;
+  birthdate: string;
+  gender: Gender;
+  interestedIn: Gender[];
+  incognitoUntil: number;
+}
+
+/** Where one entry belongs, and its stored form. */
+export interface Placement {
+  group: string;
+  key: string;
+  value: string;
+}
+
+const FORMAT = '1';
+const VISIT_SUFFIX = '_visit';
+
+export const rosterGroup = (cell: string, gender: Gender) => `${cell}_${gender}`;
+
+/** A visitor keeps their home entry too, so that the end of a plan needs no write. */
+export function placementsOf(listing: Listing): Placement[] {
+  const { id, home, visit, birthdate, gender, interestedIn, incognitoUntil } = listing;
+  const interests = interestedIn.map((wanted) => wanted.charAt(0)).join('');
+  const placeAt = (key: string, point: Point): Placement => ({
+    group: rosterGroup(cellOf(point), gender),
+    key,
+    value: [
+      FORMAT,
+      point.lat,
+      point.lng,
+      birthdate,
+      interests,
+      incognitoUntil,
+      visit?.until ?? 0,
+    ].join('|'),
+  });
+  return [placeAt(id, home), ...(visit ? [placeAt(id + VISIT_SUFFIX, visit)] : [])];
+}
+
+/** Null when the member is at their other position for now. */
+export function readEntry(
+  key: string,
+  value: string,
+  gender: Gender,
+  now: number,
+): RosterEntry | null {
+  const [format, lat, lng, birthdate = '', interests = '', incognitoUntil, visitUntil] =
+    value.split('|');
+  const isVisit = key.endsWith(VISIT_SUFFIX);
+  const isAway = now < Number(visitUntil);
+  if (format !== FORMAT || isVisit !== isAway) return null;
+  return {
+    id: isVisit ? key.slice(0, -VISIT_SUFFIX.length) : key,
+    lat: Number(lat),
+    lng: Number(lng),
+    birthdate,
+    gender,
+    interestedIn: GENDERS.filter((wanted) => interests.includes(wanted.charAt(0))),
+    incognitoUntil: Number(incognitoUntil),
+  };
+}

@@ -1,0 +1,7 @@
+/** Lists that only a function may read, and that stay live through a revision mark. */
+export type Feed = 'applications' | 'profileChanges' | 'reports' | 'lounge';
+
+/** `revisions/{feed}`: a counter with no content. */
+export interface Revision {
+  count: number;
+}

@@ -1,0 +1,52 @@
+import { heldUntil, type Entitlement } from '../billing/entitlement';
+import type { Point } from '../geo';
+import { contentOf, type Profile, type ProfileContent } from '../profile/profile';
+import type { User } from './user';
+
+/** The facts about one person, from which everything that others see is derived. */
+export interface Member {
+  user: User;
+  profile: Profile | null;
+  entitlement: Entitlement | null;
+}
+
+export interface Visit extends Point {
+  city: string;
+  until: number;
+}
+
+/** `listings/{uid}`: all that showing a member needs. Only accepted members have one. */
+export interface Listing extends ProfileContent {
+  id: string;
+  home: Point;
+  visit: Visit | null;
+  incognitoUntil: number;
+}
+
+export function listingOf({ user, profile, entitlement }: Member): Listing | null {
+  if (user.status !== 'accepted' || user.deletedAt !== null || !profile) return null;
+  const { overrideCity: city, overrideLat: lat, overrideLng: lng } = profile;
+  const isVisiting = city !== null && lat !== null && lng !== null;
+  return {
+    ...contentOf(profile),
+    id: user.id,
+    home: { lat: profile.homeLat, lng: profile.homeLng },
+    visit: isVisiting ? { city, lat, lng, until: heldUntil(entitlement, 'deluxe') } : null,
+    incognitoUntil: user.incognito ? heldUntil(entitlement, 'vip') : 0,
+  };
+}
+
+export function visitAt({ visit }: Listing, now: number): Visit | null {
+  return visit && now < visit.until ? visit : null;
+}
+
+export function positionAt(listing: Listing, now: number): Point {
+  return visitAt(listing, now) ?? listing.home;
+}
+
+export function isIncognito(
+  { incognitoUntil }: Pick<Listing, 'incognitoUntil'>,
+  now: number,
+): boolean {
+  return now < incognitoUntil;
+}

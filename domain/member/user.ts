@@ -1,0 +1,71 @@
+import type { Tier } from '../billing/entitlement';
+
+export const STATUSES = [
+  'draft',
+  'waitlisted',
+  'changes_requested',
+  'accepted',
+  'rejected',
+  'removed',
+] as const;
+export type Status = (typeof STATUSES)[number];
+
+export const ROLES = ['moderator', 'reviewer'] as const;
+export type Role = (typeof ROLES)[number];
+
+/** `users/{uid}`. Its owner reads it, so it holds nothing that is kept from them. */
+export interface User {
+  id: string;
+  authUid: string;
+  phone: string | null;
+  /** A keyed hash of the phone number or Apple id. */
+  identityKey: string;
+  status: Status;
+  /** The tier as last saved. Decisions use `tierAt`, which also sees a lapse. */
+  tier: Tier;
+  incognito: boolean;
+  role: Role | null;
+  /** How other staff see this person in the console. */
+  staffName: string | null;
+  timeZone: string;
+  applicationId: string | null;
+  submittedAt: number | null;
+  decidedAt: number | null;
+  /** The committee's words to this person. */
+  note: string | null;
+  termsAcceptedAt: number | null;
+  /** The one-time moments that have been shown. */
+  seenIntros: Intro[];
+  /** When a rejected or removed profile is due to be erased. */
+  purgeAt: number | null;
+  /** For each of the member's roster keys, the shard that holds it. */
+  rosterIds: Record<string, string>;
+  createdAt: number;
+  deletedAt: number | null;
+}
+
+export const INTROS = ['welcome', 'tour'] as const;
+export type Intro = (typeof INTROS)[number];
+
+export function newUser(account: Pick<User, 'id' | 'phone' | 'identityKey'>, now: number): User {
+  return {
+    ...account,
+    authUid: account.id,
+    status: 'draft',
+    tier: 'free',
+    incognito: false,
+    role: null,
+    staffName: null,
+    timeZone: 'UTC',
+    applicationId: null,
+    submittedAt: null,
+    decidedAt: null,
+    note: null,
+    termsAcceptedAt: null,
+    seenIntros: [],
+    purgeAt: null,
+    rosterIds: {},
+    createdAt: now,
+    deletedAt: null,
+  };
+}

@@ -1,0 +1,83 @@
+import { randomUUID } from 'node:crypto';
+import { isDeepStrictEqual } from 'node:util';
+import moment from 'moment-timezone';
+import * as z from 'zod';
+import { DEFAULT_FILTERS } from '@/domain/discover/filters';
+import { moveStatus } from '@/domain/member/status';
+import { contentOf, homeFields, type Profile } from '@/domain/profile/profile';
+import { adultBirthdateSchema, profileFormSchema } from '@/domain/profile/schema';
+import { readAll } from '../core/firestore';
+import { operation, requireValid } from '../core/operation';
+import { bumpRevision } from '../core/revisions';
+import { requireUploaded } from '../media/photos';
+import { changeMember } from '../members/save';
+import { confirmPlace } from '../places/cities';
+import { identities } from '../signIn/accounts';
+import { applications } from './collections';
+
+const NO_OVERRIDE = { overrideCity: null, overrideLat: null, overrideLng: null };
+
+export const submit = operation({
+  access: 'applicant',
+  input: z.object({ profile: profileFormSchema, acceptsTerms: z.literal(true) }),
+  hourlyLimit: 60,
+  async run(server, { profile: { home, ...form } }, caller) {
+    const now = server.now();
+    requireValid(
+      adultBirthdateSchema(moment.tz(now, caller.user.timeZone).format('YYYY-MM-DD')),
+      form.birthdate,
+    );
+    const [place] = await Promise.all([
+      confirmPlace(home),
+      requireUploaded(server, caller.id, form.photoKeys, 'profile'),
+    ]);
+    const profile: Profile = {
+      userId: caller.id,
+      ...form,
+      ...homeFields(place),
+      ...NO_OVERRIDE,
+      ...DEFAULT_FILTERS,
+    };
+    const content = contentOf(profile);
+
+    await changeMember(server, caller.id, async ({ user }, transaction) => {
+      const id = randomUUID();
+      const [identity, last] = await readAll(transaction, [
+        identities(server).doc(user.identityKey),
+        applications(server).doc(user.applicationId ?? id),
+      ]);
+
+      // An edit while waitlisted keeps its place in the queue.
+      if (last?.decision === 'pending') {
+        if (!isDeepStrictEqual(last.content, content)) {
+          transaction.set(applications(server).doc(last.id), {
+            ...last,
+            content,
+            version: last.version + 1,
+          });
+          bumpRevision(server, transaction, 'applications');
+        }
+        return { profile };
+      }
+
+      const waitlisted = moveStatus(user, 'waitlisted', now);
+      transaction.create(applications(server).doc(id), {
+        id,
+        userId: user.id,
+        submittedAt: now,
+        decision: 'pending',
+        reviewerId: null,
+        note: null,
+        decidedAt: null,
+        version: 1,
+        content,
+        previous: last
+          ? { note: last.note, decidedAt: last.decidedAt, content: last.content }
+          : null,
+        history: identity?.history ?? [],
+      });
+      bumpRevision(server, transaction, 'applications');
+      return { profile, user: { ...waitlisted, applicationId: id, termsAcceptedAt: now } };
+    });
+  },
+});

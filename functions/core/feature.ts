@@ -1,0 +1,16 @@
+import type { JobKind } from '../jobs/queue';
+import type { Operation } from './operation';
+import type { Server } from './server';
+
+export interface Feature<Operations> {
+  operations: Operations;
+  jobs?: JobKind[];
+  /** Run by every sweep, to clear or settle what has expired. */
+  tidy?: ((server: Server) => Promise<void>)[];
+}
+
+export function feature<Operations extends Record<string, Operation>>(
+  definition: Feature<Operations>,
+) {
+  return definition;
+}

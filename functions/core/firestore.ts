@@ -1,0 +1,80 @@
+import { isDeepStrictEqual } from 'node:util';
+import type {
+  CollectionReference,
+  DocumentReference,
+  PartialWithFieldValue,
+  Query,
+  QueryDocumentSnapshot,
+  SetOptions,
+  Transaction,
+  WithFieldValue,
+} from 'firebase-admin/firestore';
+import type { Server } from './server';
+
+/** A transaction or a batch. */
+export interface Writer {
+  set<Data>(ref: DocumentReference<Data>, data: WithFieldValue<Data>): unknown;
+  set<Data>(
+    ref: DocumentReference<Data>,
+    data: PartialWithFieldValue<Data>,
+    options: SetOptions,
+  ): unknown;
+  delete(ref: DocumentReference<unknown>): unknown;
+}
+
+/** Declares what a collection holds: `const users = collection<User>('users')`, then `users(server)`. */
+export function collection<Data>(path: string) {
+  return ({ db }: Pick<Server, 'db'>) => db.collection(path) as CollectionReference<Data>;
+}
+
+type DataOf<Refs> = {
+  -readonly [Index in keyof Refs]: Refs[Index] extends DocumentReference<infer Data>
+    ? Data | undefined
+    : never;
+};
+
+/** Reads documents of any collections in one round trip. A missing one is undefined. */
+export async function readAll<const Refs extends readonly DocumentReference<unknown>[]>(
+  reader: Transaction | Server['db'],
+  refs: Refs,
+): Promise<DataOf<Refs>> {
+  const snapshots = refs.length > 0 ? await (reader as Transaction).getAll(...refs) : [];
+  return snapshots.map((snapshot) => snapshot.data()) as DataOf<Refs>;
+}
+
+export async function readQuery<Data>(query: Query<Data>): Promise<Data[]> {
+  return (await query.get()).docs.map((snapshot) => snapshot.data());
+}
+
+/** Writes a document only if it differs from what is stored. Null deletes it. */
+export function writeChange<Data extends object>(
+  writer: Writer,
+  ref: DocumentReference<Data>,
+  stored: Data | null,
+  data: Data | null,
+): void {
+  if (isDeepStrictEqual(stored, data)) return;
+  if (data) writer.set(ref, data);
+  else writer.delete(ref);
+}
+
+/** Walks a query of any size, a page at a time. */
+export async function* pagesOf<Data>(
+  query: Query<Data>,
+  size = 200,
+): AsyncGenerator<QueryDocumentSnapshot<Data>[]> {
+  let next: Query<Data> | null = query.limit(size);
+  while (next) {
+    const docs: QueryDocumentSnapshot<Data>[] = (await next.get()).docs;
+    if (docs.length > 0) yield docs;
+    next = docs.length === size ? query.startAfter(docs.at(-1)).limit(size) : null;
+  }
+}
+
+export async function deleteAll<Data>(query: Query<Data>): Promise<void> {
+  for await (const page of pagesOf(query)) {
+    const batch = query.firestore.batch();
+    for (const { ref } of page) batch.delete(ref);
+    await batch.commit();
+  }
+}

@@ -1,0 +1,68 @@
+import * as z from 'zod';
+import { passesFilters } from '@/domain/discover/filters';
+import { choosePage, type Candidate } from '@/domain/discover/ranking';
+import { filtersSchema } from '@/domain/discover/schema';
+import { refuse } from '@/domain/errors';
+import { wholeKm } from '@/domain/geo';
+import { positionAt } from '@/domain/member/listing';
+import { canSee } from '@/domain/member/visibility';
+import { shownAge, utcDate } from '@/domain/profile/age';
+import { idSchema } from '@/domain/schemas';
+import { readAll } from '../core/firestore';
+import { operation } from '../core/operation';
+import { listings } from '../members/collections';
+import { signedCard } from '../members/encounters';
+import { readRelations } from '../pairs/seen';
+import { readNearby } from './rosters';
+
+const MOST_HELD = 200;
+
+export const page = operation({
+  access: 'member',
+  input: z.object({
+    filters: filtersSchema,
+    /** Cards that the app still holds, or whose swipe is on its way. */
+    heldIds: z.array(idSchema).max(MOST_HELD).default([]),
+  }),
+  hourlyLimit: 1000,
+  async run(server, { filters, heldIds }, caller) {
+    const [[viewer], relationWith] = await Promise.all([
+      readAll(server.db, [listings(server).doc(caller.id)]),
+      readRelations(server, caller.id),
+    ]);
+    if (!viewer) refuse('forbidden');
+    const now = server.now();
+    const today = utcDate(now);
+    const centre = positionAt(viewer, now);
+    const held = new Set(heldIds);
+
+    const candidates: Candidate[] = [];
+    for (const target of await readNearby(server, centre, filters.maxKm, viewer.interestedIn)) {
+      const relation = relationWith(target.id);
+      if (held.has(target.id) || !canSee({ viewer, target, relation }, 'deck', now)) continue;
+      const km = wholeKm(centre, target);
+      if (passesFilters(filters, { km, age: shownAge(target.birthdate, today) })) {
+        candidates.push({ id: target.id, km, likesViewer: relation.likesViewer });
+      }
+    }
+
+    // The rule runs again on the listings, so a stale roster can never show someone who is hidden.
+    const chosen = choosePage(candidates, Math.random);
+    const shown = (
+      await readAll(
+        server.db,
+        chosen.map(({ id }) => listings(server).doc(id)),
+      )
+    )
+      .filter((target) => target !== undefined)
+      .filter((target) =>
+        canSee({ viewer, target, relation: relationWith(target.id) }, 'deck', now),
+      );
+    return {
+      cards: await Promise.all(
+        shown.map((target) => signedCard(server, { viewer, target }, { inDiscover: true })),
+      ),
+      more: candidates.length > chosen.length,
+    };
+  },
+});

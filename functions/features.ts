@@ -1,0 +1,69 @@
+import type * as z from 'zod';
+import { account } from './account';
+import { ads } from './ads';
+import { application } from './application';
+import { billing } from './billing';
+import { chat } from './chat';
+import { discover } from './discover';
+import { incognito } from './incognito';
+import { likes } from './likes';
+import { lounge } from './lounge';
+import { media } from './media';
+import { members } from './members';
+import { moderation } from './moderation';
+import { notifications } from './notifications';
+import { places } from './places';
+import { profile } from './profile';
+import { requests } from './requests';
+import { review } from './review';
+import { safety } from './safety';
+import { signIn } from './signIn';
+
+export const features = [
+  account,
+  ads,
+  application,
+  billing,
+  chat,
+  discover,
+  incognito,
+  likes,
+  lounge,
+  media,
+  members,
+  moderation,
+  notifications,
+  places,
+  profile,
+  requests,
+  review,
+  safety,
+  signIn,
+];
+
+export const operations = {
+  ...account.operations,
+  ...ads.operations,
+  ...application.operations,
+  ...billing.operations,
+  ...chat.operations,
+  ...discover.operations,
+  ...incognito.operations,
+  ...likes.operations,
+  ...lounge.operations,
+  ...media.operations,
+  ...members.operations,
+  ...moderation.operations,
+  ...notifications.operations,
+  ...places.operations,
+  ...profile.operations,
+  ...requests.operations,
+  ...review.operations,
+  ...safety.operations,
+  ...signIn.operations,
+};
+
+type Operations = typeof operations;
+export type OperationName = keyof Operations;
+export type InputOf<Name extends OperationName> = z.input<Operations[Name]['input']>;
+export type ReplyOf<Name extends OperationName> = Awaited<ReturnType<Operations[Name]['run']>>;

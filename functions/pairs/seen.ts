@@ -1,0 +1,38 @@
+import { FieldValue } from 'firebase-admin/firestore';
+import type { Pair } from '@/domain/pair/pair';
+import { packRelation, relationOf, unpackRelation, type Relation } from '@/domain/pair/relation';
+import { collection, readAll, type Writer } from '../core/firestore';
+import type { Server } from '../core/server';
+
+/** `seen/{uid}_{shard}`: a mirror of one member's pairs, so that all of them cost four reads. */
+interface Seen {
+  marks?: Record<string, number>;
+}
+
+const SHARDS = 4;
+
+export const seen = collection<Seen>('seen');
+
+// Ids are random UUIDs, so their first digit is already a hash.
+const shardOf = (id: string) => parseInt(id.charAt(0), 16) % SHARDS;
+
+export function seenRefs(server: Server, userId: string) {
+  return Array.from({ length: SHARDS }, (_, shard) => seen(server).doc(`${userId}_${shard}`));
+}
+
+/** Mirrors the pair for `mine`, by a merge that needs no read. */
+export function markSeen(server: Server, writer: Writer, pair: Pair): void {
+  const theirId = pair.theirs.userId;
+  const ref = seen(server).doc(`${pair.mine.userId}_${shardOf(theirId)}`);
+  const mark = packRelation(relationOf(pair)) || FieldValue.delete();
+  writer.set(ref, { marks: { [theirId]: mark } }, { merge: true });
+}
+
+/** A look-up of how this member stands with anyone. */
+export async function readRelations(
+  server: Server,
+  userId: string,
+): Promise<(id: string) => Relation> {
+  const shards = await readAll(server.db, seenRefs(server, userId));
+  return (id) => unpackRelation(shards[shardOf(id)]?.marks?.[id] ?? 0);
+}

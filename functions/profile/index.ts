@@ -1,0 +1,3 @@
+import { feature } from '../core/feature';
+
+export const profile = feature({ operations: {} });

@@ -1,0 +1,3 @@
+export interface BillingServer {
+  verify(receipt: string): Promise<unknown>;
+}
