@@ -1,4 +1,9 @@
 import type { Settings } from '@/domain/settings';
 
 /** The folder of each local provider that `npm start` and `npm test` build with. */
-export const DEV_PROVIDERS: Settings['providers'] = {};
+export const DEV_PROVIDERS: Settings['providers'] = {
+  apple: 'dev/apple',
+  media: 'dev/media/disk',
+  push: 'dev/push',
+  sms: 'dev/sms',
+};
