@@ -1,0 +1,41 @@
+<!doctype html>
+<html lang="%LANG_ISO_CODE%">
+  <head>
+    <meta charset="utf-8" />
+    <meta
+      name="viewport"
+      content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content"
+    />
+    <meta name="referrer" content="strict-origin" />
+    <title>%WEB_TITLE%</title>
+    <style>
+      html,
+      body,
+      #root {
+        height: 100%;
+        /* A swipe on a card must not reload the page or go back. */
+        overscroll-behavior: none;
+      }
+      body {
+        margin: 0;
+        overflow: hidden;
+        background: #170b2b;
+        -webkit-font-smoothing: antialiased;
+      }
+      #root {
+        display: flex;
+      }
+      noscript {
+        display: block;
+        padding: 24px;
+        color: #fbf6ec;
+        font: 16px system-ui;
+        text-align: center;
+      }
+    </style>
+  </head>
+  <body>
+    <noscript>Akoma needs JavaScript. Turn it on, then reload this page.</noscript>
+    <div id="root"></div>
+  </body>
+</html>
