@@ -1,0 +1,23 @@
+import type { ReactNode } from 'react';
+import { Modal } from 'react-native';
+
+export interface LayerProps {
+  label: string;
+  onClose: () => void;
+  children: ReactNode;
+}
+
+/** Lies over the whole app, holds the focus, and closes on Escape or Android's back. */
+export function Layer({ label, onClose, children }: LayerProps) {
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={label}
+      onRequestClose={onClose}
+    >
+      {children}
+    </Modal>
+  );
+}

@@ -1,0 +1,61 @@
+import { useState, type ReactNode } from 'react';
+import { Animated, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { KeyboardAvoidingView } from '@/components/ui/keyboard';
+import { Layer } from '@/components/ui/Layer';
+import { ToastHost } from '@/components/ui/ToastHost';
+import { fixedColors, motion, space } from '@/constants/theme';
+import { useEased } from '@/hooks/ui/useEased';
+import { useOverlayId } from '@/hooks/ui/useOverlays';
+
+interface OverlayProps {
+  visible: boolean;
+  label: string;
+  centered: boolean;
+  onClose: () => void;
+  /** `shown` runs from 0 to 1 as the overlay opens, and back as it closes. */
+  children: (shown: Animated.Value) => ReactNode;
+}
+
+/** The dimmed ground of a sheet or dialog. It stays mounted until it has faded out. */
+export function Overlay(props: OverlayProps) {
+  const [mounted, setMounted] = useState(props.visible);
+  if (props.visible && !mounted) setMounted(true);
+  return mounted ? <Mounted {...props} onSettle={() => setMounted(props.visible)} /> : null;
+}
+
+function Mounted(props: OverlayProps & { onSettle: () => void }) {
+  const { visible, label, centered, onClose, onSettle, children } = props;
+  const { top } = useSafeAreaInsets();
+  const id = useOverlayId(visible);
+  const shown = useEased(visible ? 1 : 0, {
+    from: 0,
+    duration: visible ? motion.normal : motion.fast,
+    onArrive: onSettle,
+  });
+
+  return (
+    <Layer label={label} onClose={onClose}>
+      <Animated.View
+        aria-hidden
+        onStartShouldSetResponder={() => visible}
+        onResponderRelease={() => onClose()}
+        style={[styles.backdrop, { opacity: shown }]}
+      />
+      <KeyboardAvoidingView behavior="padding" style={visible ? styles.open : styles.closing}>
+        <View style={[styles.stage, centered && styles.centered, { paddingTop: top + space.xl }]}>
+          {children(shown)}
+        </View>
+      </KeyboardAvoidingView>
+      <ToastHost overlayId={id} />
+    </Layer>
+  );
+}
+
+const styles = StyleSheet.create({
+  backdrop: { ...StyleSheet.absoluteFillObject, backgroundColor: fixedColors.backdrop },
+  open: { flex: 1, pointerEvents: 'box-none' },
+  closing: { flex: 1, pointerEvents: 'none' },
+  stage: { flex: 1, alignItems: 'center', justifyContent: 'flex-end', pointerEvents: 'box-none' },
+  centered: { justifyContent: 'center', padding: space.xl },
+});
