@@ -62,7 +62,7 @@ export async function main(args: string[]) {
   ]);
   if (isStopping()) return;
 
-  const url = profile.env.AKOMA_APP_URL;
+  const url = `http://localhost:${ports.app}`;
   console.log(
     compiled
       ? `\nAkoma is ready: ${url}`

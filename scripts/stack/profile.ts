@@ -48,7 +48,7 @@ export function createProfile(folder: string, ports: Ports, phone = false) {
     AKOMA_SETTINGS: settingsFile,
     AKOMA_SECRET: keptSecret(file('secret')),
     AKOMA_DATA_DIR: file('data'),
-    AKOMA_APP_URL: `http://localhost:${ports.app}`,
+    AKOMA_APP_URL: `http://${phone ? address : 'localhost'}:${ports.app}`,
     AKOMA_HUB_URL: hubUrl,
     AKOMA_HUB_HOST: host,
     AKOMA_HUB_PORT: String(ports.hub),
