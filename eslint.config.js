@@ -70,6 +70,14 @@ module.exports = defineConfig([
     files: ['**/*.js'],
     languageOptions: { globals: { __dirname: 'readonly', __filename: 'readonly' } },
   },
+  {
+    // A Playwright fixture must destructure its first argument, and its `use` is not React's.
+    files: ['test/e2e/**/*.ts'],
+    rules: {
+      'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }],
+      'react-hooks/rules-of-hooks': 'off',
+    },
+  },
   border(SCREENS, [noFirebase, onlyServerTypes, noIconBarrel]),
   border(['services'], [onlyServerTypes]),
   border(['functions'], [noFirebase, noApp]),
