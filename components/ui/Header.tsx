@@ -1,0 +1,58 @@
+import type { Href } from 'expo-router';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { BackButton } from '@/components/ui/BackButton';
+import { Text } from '@/components/ui/Text';
+import { layout, space } from '@/constants/theme';
+
+interface HeaderProps {
+  title?: string;
+  subtitle?: string;
+  overline?: string;
+  /** Shows a back button, which leads here when there is no history. */
+  back?: Href;
+  /** Shows a back button that does this instead of navigating. */
+  onBack?: () => void;
+  actions?: ReactNode;
+  /** Takes the title's place: a progress bar, or a face and a name. */
+  children?: ReactNode;
+}
+
+export function Header(props: HeaderProps) {
+  const { title, subtitle, overline, back, onBack, actions, children } = props;
+  const hasBack = back !== undefined || onBack !== undefined;
+  return (
+    <View style={styles.header}>
+      {hasBack && <BackButton fallback={back} onPress={onBack} />}
+      <View style={styles.middle}>
+        {overline ? (
+          <Text variant="overline" tone="accent">
+            {overline}
+          </Text>
+        ) : null}
+        {title ? (
+          <Text role="heading" variant={hasBack ? 'heading' : 'title'} maxFontSizeMultiplier={1.3}>
+            {title}
+          </Text>
+        ) : null}
+        {subtitle ? (
+          <Text variant={hasBack ? 'caption' : 'body'} tone="muted">
+            {subtitle}
+          </Text>
+        ) : null}
+        {children}
+      </View>
+      {actions}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    minHeight: layout.touchTarget,
+  },
+  middle: { flex: 1 },
+});

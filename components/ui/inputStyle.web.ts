@@ -1,0 +1,2 @@
+// The frame around the input shows the focus.
+export const inputStyle = { fieldSizing: 'content', outlineStyle: 'none' };

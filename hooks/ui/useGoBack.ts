@@ -1,0 +1,7 @@
+import { useRouter, type Href } from 'expo-router';
+
+/** After a reload or a link there is no history, so back leads to `fallback`. */
+export function useGoBack(fallback: Href) {
+  const router = useRouter();
+  return () => (router.canGoBack() ? router.back() : router.replace(fallback));
+}
