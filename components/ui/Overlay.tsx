@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { useCallback, useState, type ReactNode } from 'react';
 import { Animated, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { KeyboardAvoidingView } from '@/components/ui/keyboard';
@@ -20,8 +20,9 @@ interface OverlayProps {
 /** The dimmed ground of a sheet or dialog. It stays mounted until it has faded out. */
 export function Overlay(props: OverlayProps) {
   const [mounted, setMounted] = useState(props.visible);
+  const settle = useCallback(() => setMounted(props.visible), [props.visible]);
   if (props.visible && !mounted) setMounted(true);
-  return mounted ? <Mounted {...props} onSettle={() => setMounted(props.visible)} /> : null;
+  return mounted ? <Mounted {...props} onSettle={settle} /> : null;
 }
 
 function Mounted(props: OverlayProps & { onSettle: () => void }) {

@@ -4,6 +4,7 @@ import { FieldError } from '@/components/ui/FieldError';
 import { inputStyle } from '@/components/ui/inputStyle';
 import { Text } from '@/components/ui/Text';
 import { fonts, radius, space } from '@/constants/theme';
+import { cleanParagraphs, lengthOf } from '@/domain/text';
 import { makeStyles } from '@/hooks/ui/makeStyles';
 import { useTheme } from '@/hooks/ui/useTheme';
 import { t } from '@/i18n';
@@ -48,7 +49,7 @@ export function TextField({
   const noteId = useId();
   const [focused, setFocused] = useState(false);
   const edge = error ? colors.danger : colors.accent;
-  const length = [...input.value.trim()].length;
+  const length = lengthOf(cleanParagraphs(input.value));
 
   return (
     <View style={[styles.field, style]}>

@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useState } from 'react';
 import { Animated, Easing, Platform } from 'react-native';
 import { motion } from '@/constants/theme';
 import { useReducedMotion } from '@/hooks/ui/useReducedMotion';
@@ -8,6 +8,7 @@ export const NATIVE_DRIVER = Platform.OS !== 'web';
 interface Options {
   from?: number;
   duration?: number;
+  /** A new function restarts the animation, so keep it stable. */
   onArrive?: () => void;
 }
 
@@ -15,7 +16,7 @@ interface Options {
 export function useEased(target: number, options: Options = {}) {
   const [value] = useState(() => new Animated.Value(options.from ?? target));
   const duration = useReducedMotion() ? 0 : (options.duration ?? motion.normal);
-  const arrive = useEffectEvent(() => options.onArrive?.());
+  const { onArrive } = options;
 
   useEffect(() => {
     const animation = Animated.timing(value, {
@@ -24,9 +25,9 @@ export function useEased(target: number, options: Options = {}) {
       easing: Easing.out(Easing.cubic),
       useNativeDriver: NATIVE_DRIVER,
     });
-    animation.start(({ finished }) => finished && arrive());
+    animation.start(({ finished }) => finished && onArrive?.());
     return () => animation.stop();
-  }, [duration, target, value]);
+  }, [duration, onArrive, target, value]);
 
   return value;
 }

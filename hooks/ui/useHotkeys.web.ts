@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect } from 'react';
 import type { Hotkeys } from '@/hooks/ui/useHotkeys';
 import { useOverlays } from '@/hooks/ui/useOverlays';
 
@@ -16,18 +16,16 @@ function isTaken({ key, target }: KeyboardEvent) {
 export function useHotkeys(hotkeys: Hotkeys) {
   const focused = useIsFocused();
 
-  const handle = useEffectEvent((event: KeyboardEvent) => {
-    if (event.repeat || event.ctrlKey || event.metaKey || event.altKey || isTaken(event)) return;
-    const handler = hotkeys[event.key] ?? hotkeys[event.key.toLowerCase()];
-    if (!handler) return;
-    event.preventDefault();
-    handler();
-  });
-
   useEffect(() => {
     if (!focused) return;
-    const listener = (event: KeyboardEvent) => handle(event);
+    const listener = (event: KeyboardEvent) => {
+      if (event.repeat || event.ctrlKey || event.metaKey || event.altKey || isTaken(event)) return;
+      const handler = hotkeys[event.key] ?? hotkeys[event.key.toLowerCase()];
+      if (!handler) return;
+      event.preventDefault();
+      handler();
+    };
     document.addEventListener('keydown', listener);
     return () => document.removeEventListener('keydown', listener);
-  }, [focused]);
+  }, [focused, hotkeys]);
 }
