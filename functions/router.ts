@@ -5,6 +5,7 @@ import { readAll } from './core/firestore';
 import { requireAccess, requireValid, type Caller, type Operation } from './core/operation';
 import { callsThisHour, countCall, rates } from './core/rates';
 import type { Server } from './core/server';
+import { inTurn } from './core/turns';
 import { operations, type InputOf, type OperationName, type ReplyOf } from './features';
 import { entitlements, users } from './members/collections';
 
@@ -44,11 +45,14 @@ async function run(
   ]);
   requireAccess(caller, access);
   const input = requireValid(operation.input, rawInput);
-  if (!hourlyLimit) return operation.run(server, input, caller);
+  if (hourlyLimit && callsThisHour(server, usage, name) >= hourlyLimit) {
+    refuse('tooFast', { limit: hourlyLimit });
+  }
 
-  if (callsThisHour(server, usage, name) >= hourlyLimit) refuse('tooFast', { limit: hourlyLimit });
-  const reply = await operation.run(server, input, caller);
-  await countCall(server, userId, usage, name);
+  const work = () => operation.run(server, input, caller);
+  const turn = operation.turn?.(input, caller);
+  const reply = await (turn ? inTurn(server, turn, work) : work());
+  if (hourlyLimit) await countCall(server, userId, usage, name);
   return reply;
 }
 

@@ -1,3 +1,4 @@
+import './plurals';
 import { createInstance } from 'i18next';
 import * as features from './en';
 

@@ -25,6 +25,8 @@ export interface Operation<
   input: Schema;
   /** How many calls by one person may succeed in an hour. */
   hourlyLimit?: number;
+  /** Names the document that calls would contend for, so that they take turns. */
+  turn?(input: z.output<Schema>, caller: Caller): string;
   run(
     server: Server,
     input: z.output<Schema>,

@@ -11,6 +11,7 @@ export const swipe = operation({
   access: 'member',
   input: z.object({ id: idSchema, toId: idSchema, action: z.enum(SWIPE_ACTIONS) }),
   hourlyLimit: 10_000,
+  turn: (_input, caller) => caller.id,
   async run(server, { id, toId, action }, caller) {
     const { match } = await server.db.runTransaction(async (transaction) => {
       const [meeting, [repeated]] = await Promise.all([

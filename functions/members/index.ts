@@ -47,9 +47,13 @@ const finishIntro = operation({
   },
 });
 
+/** The answer alone is the point: it shows that the server is there, and carries its time. */
+const ping = operation({ access: 'anyone', input: z.object({}), run: async () => null });
+
 export const members = feature({
   operations: {
     'members.cards': cards,
+    'members.ping': ping,
     'members.setTimeZone': setTimeZone,
     'members.finishIntro': finishIntro,
   },

@@ -5,7 +5,7 @@ import { collection, readAll, type Writer } from '../core/firestore';
 import type { Server } from '../core/server';
 
 /** `seen/{uid}_{shard}`: a mirror of one member's pairs, so that all of them cost four reads. */
-interface Seen {
+export interface Seen {
   marks?: Record<string, number>;
 }
 
@@ -16,16 +16,20 @@ export const seen = collection<Seen>('seen');
 // Ids are random UUIDs, so their first digit is already a hash.
 const shardOf = (id: string) => parseInt(id.charAt(0), 16) % SHARDS;
 
+export const seenId = ({ mine, theirs }: Pair) => `${mine.userId}_${shardOf(theirs.userId)}`;
+
 export function seenRefs(server: Server, userId: string) {
   return Array.from({ length: SHARDS }, (_, shard) => seen(server).doc(`${userId}_${shard}`));
 }
 
 /** Mirrors the pair for `mine`, by a merge that needs no read. */
 export function markSeen(server: Server, writer: Writer, pair: Pair): void {
-  const theirId = pair.theirs.userId;
-  const ref = seen(server).doc(`${pair.mine.userId}_${shardOf(theirId)}`);
   const mark = packRelation(relationOf(pair)) || FieldValue.delete();
-  writer.set(ref, { marks: { [theirId]: mark } }, { merge: true });
+  writer.set(
+    seen(server).doc(seenId(pair)),
+    { marks: { [pair.theirs.userId]: mark } },
+    { merge: true },
+  );
 }
 
 /** A look-up of how this member stands with anyone. */

@@ -11,6 +11,21 @@ export const text = {
   required: 'Fill this in to continue.',
   tooShort: 'Write at least {{min, number}} characters.',
   tooLong: 'Keep it to {{max, number}} characters or fewer.',
+  offlineBanner: 'You’re offline.',
+  unreachableBanner: 'We can’t reach Akoma right now.',
+  crash: 'Akoma ran into a problem. Nothing you saved is lost.',
+  notFound: {
+    title: 'There’s nothing here',
+    message: 'That link doesn’t lead anywhere in Akoma.',
+    action: 'Take me home',
+  },
+  tabs: {
+    discover: 'Discover',
+    likes: 'Likes',
+    matches: 'Matches',
+    lounge: 'Lounge',
+    profile: 'Profile',
+  },
   tiers: { free: 'Free', deluxe: 'Deluxe', vip: 'VIP' },
 };
 

@@ -1,4 +1,10 @@
 export const text = {
+  nameAndAge: '{{name}}, {{age}}',
+  visiting: 'Visiting {{city}}',
+  distance: { km: '{{count, number}} km', miles: '{{count, number}} mi' },
+  photo: '{{name}}, photo {{number}} of {{total}}',
+  openProfile: 'Open {{name}}’s profile',
+  about: 'About',
   genders: { woman: 'Woman', man: 'Man', nonbinary: 'Nonbinary' },
   genderGroups: { woman: 'Women', man: 'Men', nonbinary: 'Nonbinary people' },
   prompts: {

@@ -47,6 +47,14 @@ export function createTestServer(providers: Partial<Providers> = {}) {
   return { ...server, projectId, clock, texts, pushes, files };
 }
 
+/** A second instance of the same server, which shares its database but not its memory. */
+export function anotherInstance(server: ReturnType<typeof createTestServer>) {
+  return {
+    ...server,
+    db: getFirestore(initializeApp({ projectId: server.projectId }, randomUUID())),
+  };
+}
+
 /** Every document in the database, by path. */
 export async function dumpDatabase({ db }: Pick<Server, 'db'>) {
   const roots = await db.listCollections();

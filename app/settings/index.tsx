@@ -1,0 +1,1 @@
+export { Curtain as default } from '@/components/shell/Curtain';

@@ -1,0 +1,28 @@
+import { useInfiniteQuery } from '@tanstack/react-query';
+import type { Cursor, Page } from '@/domain/paging';
+import { call, type InputOf, type OperationName, type ReplyOf } from '@/services/api';
+
+type Paged<Name extends OperationName> = ReplyOf<Name> & Page<unknown>;
+export type ItemOf<Name extends OperationName> =
+  ReplyOf<Name> extends Page<infer Item> ? Item : never;
+
+/** Reads an operation that takes `after` and answers with a `Page`. Its data is the first reply, with the items of all. */
+export function usePages<Name extends OperationName>(
+  name: Name,
+  input: InputOf<Name> & object,
+  { enabled = true } = {},
+) {
+  const query = useInfiniteQuery({
+    queryKey: [name, input, 'pages'],
+    queryFn: ({ pageParam }) => call(name, { ...input, after: pageParam }) as Promise<Paged<Name>>,
+    initialPageParam: null as Cursor | null,
+    getNextPageParam: ({ next }) => next,
+    select: ({ pages }) =>
+      ({ ...pages[0], items: pages.flatMap(({ items }) => items) }) as ReplyOf<Name>,
+    enabled,
+  });
+  const loadMore = () => {
+    if (query.hasNextPage && !query.isFetching) void query.fetchNextPage();
+  };
+  return { query, loadMore };
+}

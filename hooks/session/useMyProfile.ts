@@ -1,0 +1,17 @@
+import { useMemo } from 'react';
+import { plainCard, type Card } from '@/domain/member/card';
+import type { Profile } from '@/domain/profile/profile';
+import { serverNow } from '@/services/clock';
+import { useOwnDocument } from './useMe';
+
+/** Its data is null until an application has been submitted. */
+export const useMyProfile = () => useOwnDocument<Profile>('profiles');
+
+/** The person's own card, as others see it. */
+export function useMyCard(): Card | undefined {
+  const { data: profile } = useMyProfile();
+  return useMemo(
+    () => (profile ? plainCard(profile.userId, profile, serverNow()) : undefined),
+    [profile],
+  );
+}

@@ -1,0 +1,55 @@
+import { hashKey } from '@tanstack/react-query';
+import { Refusal } from '@/domain/errors';
+import { isDenied, loadFirestore, withinTimeLimit } from './documents';
+import type { Source } from './firestore';
+import { queryClient } from './queryClient';
+
+interface Listener {
+  /** The server's latest word, or the wait for its first. */
+  latest: Promise<unknown>;
+  stop?: () => void;
+}
+
+const listeners = new Map<string, Listener>();
+
+export const liveKey = (source: Source | null) => ['live', source] as const;
+
+// A listener lasts as long as something on screen reads its query.
+queryClient.getQueryCache().subscribe(({ type, query }) => {
+  if (type === 'removed' || (type === 'observerRemoved' && query.getObserversCount() === 0)) {
+    listeners.get(query.queryHash)?.stop?.();
+    listeners.delete(query.queryHash);
+  }
+});
+
+function startListener(listen: typeof import('./firestore').listen, source: Source): Listener {
+  const queryKey = liveKey(source);
+  let stop: Listener['stop'];
+  const first = new Promise((resolve, reject) => {
+    const deliver = (data: unknown) => {
+      listener.latest = Promise.resolve(data);
+      resolve(data);
+      queryClient.setQueryData(queryKey, data);
+    };
+    stop = listen(source, deliver, (error) => {
+      listeners.delete(hashKey(queryKey));
+      // What the rules no longer allow is gone, from the device's cache too.
+      if (isDenied(error)) return deliver(typeof source === 'string' ? null : []);
+      reject(new Refusal('unreachable'));
+      void queryClient.invalidateQueries({ queryKey, exact: true }, { cancelRefetch: false });
+    });
+  });
+  const listener = { latest: first, stop };
+  return listener;
+}
+
+/** The query function of a live query. It starts the listener, which keeps the query's data current. */
+export async function follow(source: Source, signal: AbortSignal): Promise<unknown> {
+  const { listen } = await loadFirestore();
+  if (signal.aborted) return null;
+  const hash = hashKey(liveKey(source));
+  const listener = listeners.get(hash) ?? startListener(listen, source);
+  listeners.set(hash, listener);
+  await withinTimeLimit(listener.latest);
+  return listener.latest;
+}

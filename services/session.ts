@@ -1,0 +1,36 @@
+import { onAuthStateChanged, signInWithCustomToken } from 'firebase/auth';
+import { useSession } from '@/store/session';
+import { handStorageTo, lastOwner } from './accountStorage';
+import { reportError } from './crashReports';
+import { auth } from './firebase';
+import { keepCacheFor } from './queryCache';
+import { queryClient } from './queryClient';
+
+let stopKeepingCache: (() => void) | undefined;
+
+async function switchTo(userId: string | null): Promise<void> {
+  const { userId: current } = useSession.getState();
+  if (current === userId) return;
+  const erased = handStorageTo(userId);
+  // The screens go first, so that none asks for the last account's data again.
+  if (current) useSession.setState({ userId: null });
+  stopKeepingCache?.();
+  await erased;
+  queryClient.clear();
+  stopKeepingCache = userId ? await keepCacheFor(userId) : undefined;
+  useSession.setState({ userId });
+}
+
+/** Opens the last account from the device at once: Firebase confirms it only after a round trip. */
+export function startSession(): void {
+  let switching = lastOwner().then(switchTo).catch(reportError);
+  onAuthStateChanged(auth, (user) => {
+    switching = switching.then(() => switchTo(user?.uid ?? null)).catch(reportError);
+  });
+}
+
+export async function signIn(token: string): Promise<void> {
+  await signInWithCustomToken(auth, token);
+}
+
+export const signOut = () => auth.signOut();
