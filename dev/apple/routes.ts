@@ -1,6 +1,6 @@
 import { Router, urlencoded, type RequestHandler, type Response } from 'express';
 import { randomUUID } from 'node:crypto';
-import { z } from 'zod';
+import * as z from 'zod';
 
 import { MINUTE } from '@/domain/time';
 

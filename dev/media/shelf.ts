@@ -4,7 +4,7 @@ import { mkdir, rm, writeFile } from 'node:fs/promises';
 import { dirname, resolve } from 'node:path';
 
 import { env } from '@/dev/guard';
-import { Refusal } from '@/dev/hub/http';
+import { HttpError } from '@/dev/hub/http';
 
 type Method = 'GET' | 'PUT';
 
@@ -36,16 +36,16 @@ export function createShelf(name: string) {
       const [expiry, limit, signature] = String(pass).split('~');
       const [expiresAt, maxBytes] = [Number(expiry), Number(limit)];
       if (signature !== signatureOf(method, key, expiresAt, maxBytes)) {
-        throw new Refusal(403, 'This address is not signed.');
+        throw new HttpError(403, 'This address is not signed.');
       }
-      if (expiresAt <= Date.now()) throw new Refusal(403, 'This address has expired.');
+      if (expiresAt <= Date.now()) throw new HttpError(403, 'This address has expired.');
       return { maxBytes };
     },
 
     async writeOnce(key: string, content: Uint8Array | string) {
       await mkdir(dirname(pathOf(key)), { recursive: true });
       await writeFile(pathOf(key), content, { flag: 'wx' }).catch((error) => {
-        throw error.code === 'EEXIST' ? new Refusal(409, 'This photo is already stored.') : error;
+        throw error.code === 'EEXIST' ? new HttpError(409, 'This photo is already stored.') : error;
       });
     },
   };

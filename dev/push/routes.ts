@@ -1,7 +1,7 @@
 import { Router } from 'express';
 import { randomUUID } from 'node:crypto';
 import { EventEmitter } from 'node:events';
-import { z } from 'zod';
+import * as z from 'zod';
 
 import { serverOnly } from '@/dev/hub/http';
 import type { PushEvent } from '@/domain/push';

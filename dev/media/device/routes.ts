@@ -1,7 +1,7 @@
 import { Router } from 'express';
-import { z } from 'zod';
+import * as z from 'zod';
 
-import { Refusal } from '@/dev/hub/http';
+import { HttpError } from '@/dev/hub/http';
 
 import { addresses } from './server';
 
@@ -10,7 +10,7 @@ const keptPhoto = z.object({ address: z.url(), bytes: z.int().positive() });
 export const routes = Router().put(addresses.route, async ({ params, query, body }, response) => {
   const { maxBytes } = addresses.verify('PUT', params.key, query.pass);
   const { address, bytes } = keptPhoto.parse(body);
-  if (bytes > maxBytes) throw new Refusal(413, 'This photo is too large.');
+  if (bytes > maxBytes) throw new HttpError(413, 'This photo is too large.');
   await addresses.writeOnce(params.key, address);
   response.json({});
 });

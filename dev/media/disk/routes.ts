@@ -1,6 +1,6 @@
 import { raw, Router } from 'express';
 
-import { Refusal } from '@/dev/hub/http';
+import { HttpError } from '@/dev/hub/http';
 
 import { photos } from './server';
 
@@ -18,13 +18,13 @@ routes
     raw({ type: 'image/jpeg', limit: maxBytes })(request, response, next);
   })
   .put(async ({ params, body }, response) => {
-    if (!isJpeg(body)) throw new Refusal(415, 'Only a JPEG can be stored.');
+    if (!isJpeg(body)) throw new HttpError(415, 'Only a JPEG can be stored.');
     await photos.writeOnce(params.key, body);
     response.json({});
   })
   .get(async ({ params, query }, response) => {
     photos.verify('GET', params.key, query.pass);
-    if (!(await photos.exists(params.key))) throw new Refusal(404, 'This photo is gone.');
+    if (!(await photos.exists(params.key))) throw new HttpError(404, 'This photo is gone.');
     response.type('jpeg').set('Cache-Control', 'private, max-age=900');
     response.sendFile(photos.pathOf(params.key), { dotfiles: 'allow' });
   });

@@ -1,0 +1,51 @@
+import { env } from '@/dev/guard';
+import { localServer } from '@/dev/hub/server';
+import { sweep } from '@/functions/jobs/runner';
+
+import { fillWaitlist } from './steps/applicants';
+import { admitMembers } from './steps/members';
+import { appointStaff } from './steps/staff';
+import { makeSwipes } from './steps/swipes';
+
+/** In order: a step may rely on those before it. */
+const STEPS: (() => Promise<void>)[] = [
+  // Who is here.
+  appointStaff,
+  admitMembers,
+  fillWaitlist,
+  // What they have done.
+  makeSwipes,
+];
+
+async function tellEmulator(method: string, address: string) {
+  const response = await fetch(`http://${address}`, { method });
+  if (!response.ok) throw new Error(`${method} ${address} answered ${response.status}.`);
+}
+
+const switchTriggers = (action: 'enable' | 'disable') =>
+  tellEmulator('PUT', `${env('FIREBASE_EMULATOR_HUB')}/functions/${action}BackgroundTriggers`);
+
+function emptyDatabase() {
+  const database = `projects/${env('GCLOUD_PROJECT')}/databases/(default)`;
+  return tellEmulator(
+    'DELETE',
+    `${env('FIRESTORE_EMULATOR_HOST')}/emulator/v1/${database}/documents`,
+  );
+}
+
+/** Loads the community once. The mark is in the database, so it is saved and lost with the data. */
+export async function loadCommunity() {
+  const markRef = localServer.db.doc('dev/community');
+  const mark = await markRef.get();
+  if (mark.get('finished')) return;
+
+  console.log('Loading the demo community…');
+  // Each job would otherwise start a function process of its own.
+  await switchTriggers('disable');
+  if (mark.exists) await emptyDatabase();
+  await markRef.set({ finished: false });
+  for (const step of STEPS) await step();
+  await sweep(localServer);
+  await markRef.set({ finished: true });
+  await switchTriggers('enable');
+}

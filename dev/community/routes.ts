@@ -1,0 +1,24 @@
+import { Router } from 'express';
+import * as z from 'zod';
+
+import { idSchema } from '@/domain/schemas';
+
+import { decide } from './acting';
+import { LOGINS, namesOf, phoneOf } from './cast';
+import { bringCommunityTo } from './newcomers';
+
+const person = z.object({ userId: idSchema });
+
+export const routes = Router()
+  .get('/community/logins', (_request, response) => {
+    response.json(
+      namesOf(LOGINS).map((name) => ({ name, kind: LOGINS[name], phone: phoneOf(name) })),
+    );
+  })
+  .post('/community/accept', async ({ body }, response) => {
+    await decide('Ruth', person.parse(body).userId, { decision: 'accepted' });
+    response.json({});
+  })
+  .post('/community/bring', async ({ body }, response) => {
+    response.json(await bringCommunityTo(person.parse(body).userId));
+  });

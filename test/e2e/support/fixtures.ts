@@ -1,0 +1,73 @@
+import {
+  test as base,
+  expect,
+  type BrowserContext,
+  type BrowserContextOptions,
+  type Page,
+} from '@playwright/test';
+
+import type { Place } from '@/domain/geo';
+
+import { storageOf, type Account } from './device';
+import { peopleIn } from './people';
+import { claimTown } from './towns';
+
+export { expect };
+export { portraitPath } from '@/dev/community/portraits';
+export { localServer as server } from '@/dev/hub/server';
+export { codeSentTo, textsTo } from '@/dev/sms/inbox';
+export { pushesTo, pushTokenOf } from './device';
+export { kmNorthOf } from './towns';
+
+const NOT_LOOPBACK = /^https?:\/\/(?!(localhost|127\.0\.0\.1|\[::1\])[:/])/;
+
+interface Opening extends BrowserContextOptions {
+  path?: string;
+  /** Shows the dev drawer's handle. */
+  drawer?: boolean;
+}
+
+interface Fixtures {
+  town: Place;
+  people: ReturnType<typeof peopleIn>;
+  /** Opens the app in a browser context of its own, signed in as the person, or as nobody. */
+  openAs(person: Account | null, opening?: Opening): Promise<Page>;
+  /** Keeps a context on this machine, and fails the test on any error that its pages leave uncaught. */
+  supervise(context: BrowserContext): Promise<void>;
+}
+
+export const test = base.extend<Fixtures>({
+  town: async ({}, provide) => provide(await claimTown()),
+
+  people: ({ town }, provide) => provide(peopleIn(town)),
+
+  supervise: async ({}, provide) => {
+    const uncaught: Error[] = [];
+    await provide(async (context) => {
+      context.on('weberror', (failure) => uncaught.push(failure.error()));
+      await context.route(NOT_LOOPBACK, (route) => route.abort());
+    });
+    expect(uncaught, 'uncaught errors in the page').toEqual([]);
+  },
+
+  storageState: async ({}, provide) => provide(await storageOf(null)),
+
+  context: async ({ context, supervise }, provide) => {
+    await supervise(context);
+    await provide(context);
+  },
+
+  openAs: async ({ browser, supervise }, provide) => {
+    const opened: BrowserContext[] = [];
+    await provide(async (person, { path = '/', drawer, ...options } = {}) => {
+      const storageState = await storageOf(person, { drawer });
+      const context = await browser.newContext({ storageState, ...options });
+      opened.push(context);
+      await supervise(context);
+      const page = await context.newPage();
+      await page.goto(path);
+      return page;
+    });
+    await Promise.all(opened.map((context) => context.close()));
+  },
+});
