@@ -4,6 +4,7 @@ import type { Settings } from '@/domain/settings';
 export const DEV_PROVIDERS: Settings['providers'] = {
   apple: 'dev/apple',
   media: 'dev/media/disk',
+  overlay: 'dev/drawer',
   push: 'dev/push',
   sms: 'dev/sms',
 };

@@ -1,5 +1,6 @@
 import { env } from '@/dev/guard';
 import { localServer } from '@/dev/hub/server';
+import { emptyInbox } from '@/dev/sms/routes';
 import { sweep } from '@/functions/jobs/runner';
 
 import { fillWaitlist } from './steps/applicants';
@@ -46,6 +47,7 @@ export async function loadCommunity() {
   await markRef.set({ finished: false });
   for (const step of STEPS) await step();
   await sweep(localServer);
+  emptyInbox();
   await markRef.set({ finished: true });
   await switchTriggers('enable');
 }

@@ -9,12 +9,11 @@ import { bringCommunityTo } from './newcomers';
 
 const person = z.object({ userId: idSchema });
 
+const logins = namesOf(LOGINS).map((name) => ({ name, kind: LOGINS[name], phone: phoneOf(name) }));
+export type Login = (typeof logins)[number];
+
 export const routes = Router()
-  .get('/community/logins', (_request, response) => {
-    response.json(
-      namesOf(LOGINS).map((name) => ({ name, kind: LOGINS[name], phone: phoneOf(name) })),
-    );
-  })
+  .get('/community/logins', (_request, response) => response.json(logins))
   .post('/community/accept', async ({ body }, response) => {
     await decide('Ruth', person.parse(body).userId, { decision: 'accepted' });
     response.json({});

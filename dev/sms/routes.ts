@@ -13,6 +13,8 @@ const outgoing = z.object({ phone: z.e164(), text: z.string().min(1) });
 /** Newest first. */
 const inbox: TextMessage[] = [];
 
+export const emptyInbox = () => void inbox.splice(0);
+
 export const routes = Router()
   .post('/sms', serverOnly, (request, response) => {
     inbox.unshift({ ...outgoing.parse(request.body), id: randomUUID(), sentAt: Date.now() });
