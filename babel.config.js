@@ -1,4 +1,8 @@
 module.exports = (api) => {
   api.cache(true);
-  return { presets: ['babel-preset-expo'], plugins: ['react-native-paper/babel'] };
+  return {
+    // zustand's middleware uses import.meta, which Metro's web bundle cannot hold.
+    presets: [['babel-preset-expo', { unstable_transformImportMeta: true }]],
+    plugins: ['react-native-paper/babel'],
+  };
 };

@@ -1,3 +1,4 @@
+const { readFileSync } = require('node:fs');
 const { getSentryExpoConfig } = require('@sentry/react-native/metro');
 const tsx = require('tsx/cjs/api');
 
@@ -16,5 +17,10 @@ config.resolver.blockList = [
   /[\\/]\.akoma[\\/][^\\/]+[\\/](?!settings\.json$)/,
   /[\\/]test-results[\\/]/,
 ].flat();
+
+// Both files shape the compiled code, and Metro's cache does not notice when they change.
+config.cacheVersion = ['./babel.config.js', './app.json']
+  .map((file) => readFileSync(require.resolve(file), 'utf8'))
+  .join();
 
 module.exports = config;
