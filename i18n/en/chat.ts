@@ -1,3 +1,3 @@
-export const text = {};
+export const text = { photo: 'Photo' };
 
 export const errors = {};

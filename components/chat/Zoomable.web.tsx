@@ -1,0 +1,2 @@
+// A browser zooms by itself.
+export { Fragment as Zoomable } from 'react';

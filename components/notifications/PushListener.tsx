@@ -1,0 +1,31 @@
+import { provider as push } from '@provider/push/app';
+import { router, usePathname } from 'expo-router';
+import { useEffect, useEffectEvent } from 'react';
+import { toast } from '@/components/ui/toast';
+import type { PushEvent } from '@/domain/push';
+import { handPushTokenTo } from '@/services/notifications/token';
+import { useConnection } from '@/store/connection';
+import { useSession } from '@/store/session';
+
+/** Brings pushes to the open app. That takes no permission: only the system's own banners do. */
+export function PushListener() {
+  const userId = useSession((session) => session.userId);
+  const connected = useConnection(({ online, reachable }) => online && reachable);
+  const pathname = usePathname();
+
+  const receive = useEffectEvent(({ title, body, path }: PushEvent, opened: boolean) => {
+    if (path === pathname) return;
+    const open = () => router.navigate(path);
+    if (opened) open();
+    else toast(body, { title, onPress: open });
+  });
+
+  useEffect(() => {
+    if (connected && userId !== undefined) handPushTokenTo(userId);
+  }, [connected, userId]);
+  useEffect(() => {
+    if (userId) return push?.onMessage((event, opened) => receive(event, opened));
+  }, [userId]);
+
+  return null;
+}

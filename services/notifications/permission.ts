@@ -1,0 +1,32 @@
+import { isRunningInExpoGo } from 'expo';
+import { openSettings } from 'expo-linking';
+import { Platform } from 'react-native';
+import { t } from '@/i18n';
+
+export type PushPermission = 'undetermined' | 'granted' | 'denied' | 'unavailable';
+
+// Merely importing the library throws in Expo Go on Android.
+const isUnavailable = () => Platform.OS === 'android' && isRunningInExpoGo();
+const loadLibrary = () => import('expo-notifications');
+
+export async function readPermission(): Promise<PushPermission> {
+  if (isUnavailable()) return 'unavailable';
+  const { granted, canAskAgain } = await (await loadLibrary()).getPermissionsAsync();
+  if (granted) return 'granted';
+  return canAskAgain ? 'undetermined' : 'denied';
+}
+
+export async function askPermission(): Promise<void> {
+  const library = await loadLibrary();
+  // Android shows its prompt only once a channel exists.
+  if (Platform.OS === 'android') {
+    await library.setNotificationChannelAsync('default', {
+      name: t('common.appName'),
+      importance: library.AndroidImportance.HIGH,
+    });
+  }
+  await library.requestPermissionsAsync();
+}
+
+/** Null where an app cannot open the settings. */
+export const openPermissionSettings: (() => Promise<void>) | null = openSettings;

@@ -1,0 +1,32 @@
+import { provider as push } from '@provider/push/app';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { call } from '../api';
+
+/** Outlives a sign-out, so that one made offline can still free the token later. */
+const CLAIMED_TOKEN_KEY = 'pushToken';
+
+let holder: string | null | undefined;
+let handing = Promise.resolve();
+
+async function claim(): Promise<void> {
+  if (!push) return;
+  const token = await push.register();
+  await AsyncStorage.setItem(CLAIMED_TOKEN_KEY, token);
+  await call('notifications.register', { token });
+}
+
+async function release(): Promise<void> {
+  const token = await AsyncStorage.getItem(CLAIMED_TOKEN_KEY);
+  if (!token) return;
+  await call('notifications.unregister', { token });
+  await AsyncStorage.removeItem(CLAIMED_TOKEN_KEY);
+}
+
+/** Points this device's pushes at the signed-in account, or at none. After a failure, call it again. */
+export function handPushTokenTo(userId: string | null): void {
+  handing = handing.then(async () => {
+    if (holder === userId) return;
+    const [{ status }] = await Promise.allSettled([userId ? claim() : release()]);
+    holder = status === 'fulfilled' ? userId : undefined;
+  });
+}
