@@ -1,0 +1,74 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { useEffect } from 'react';
+import { Animated, StyleSheet } from 'react-native';
+import { Photo } from '@/components/media/Photo';
+import { CommitteeNote } from '@/components/status/CommitteeNote';
+import { AppFrame } from '@/components/ui/AppFrame';
+import { Arch } from '@/components/ui/Arch';
+import { Button } from '@/components/ui/Button';
+import { Layer } from '@/components/ui/Layer';
+import { Screen } from '@/components/ui/Screen';
+import { Text } from '@/components/ui/Text';
+import { motion, space } from '@/constants/theme';
+import type { Card } from '@/domain/member/card';
+import { useChange } from '@/hooks/server/useChange';
+import { useMe } from '@/hooks/session/useMe';
+import { useMyCard } from '@/hooks/session/useMyProfile';
+import { useEased } from '@/hooks/ui/useEased';
+import { useOverlayId } from '@/hooks/ui/useOverlays';
+import { t } from '@/i18n';
+import { haptics } from '@/services/haptics';
+
+/** Greets a new member once, over whatever screen mounts it. */
+export function AcceptanceWelcome() {
+  const { user } = useMe();
+  const card = useMyCard();
+  // If the server does not hear of it, the welcome simply plays again next time.
+  const finish = useChange('members.finishIntro', { onError: () => undefined });
+  if (!card || !finish.isIdle || user.seenIntros.includes('welcome')) return null;
+  return <Doorway card={card} onEnter={() => finish.mutate({ intro: 'welcome' })} />;
+}
+
+function Doorway({ card, onEnter }: { card: Card; onEnter: () => void }) {
+  const title = t('status.accepted.title', { name: card.firstName });
+  const [photo] = card.photos;
+  const opacity = useEased(1, { from: 0, duration: 2 * motion.slow });
+  const scale = opacity.interpolate({ inputRange: [0, 1], outputRange: [0.88, 1] });
+  useOverlayId(true);
+  useEffect(() => haptics.success(), []);
+
+  return (
+    <Layer label={title} onClose={onEnter}>
+      <BottomTabBarHeightContext value={undefined}>
+        <AppFrame>
+          <Screen
+            plum
+            scroll
+            footer={<Button label={t('status.accepted.action')} onPress={onEnter} />}
+          >
+            <Animated.View style={[styles.greeting, { opacity, transform: [{ scale }] }]}>
+              <Arch width={200} height={268} style={styles.arch}>
+                {photo && <Photo photo={photo} />}
+              </Arch>
+              <Text variant="overline" tone="gold" align="center">
+                {t('status.accepted.overline')}
+              </Text>
+              <Text role="heading" variant="headline" align="center">
+                {title}
+              </Text>
+              <Text tone="muted" align="center">
+                {t('status.accepted.message')}
+              </Text>
+              <CommitteeNote />
+            </Animated.View>
+          </Screen>
+        </AppFrame>
+      </BottomTabBarHeightContext>
+    </Layer>
+  );
+}
+
+const styles = StyleSheet.create({
+  greeting: { flexGrow: 1, justifyContent: 'center', gap: space.md, padding: space.sm },
+  arch: { alignSelf: 'center', marginBottom: space.lg },
+});

@@ -1,0 +1,78 @@
+import * as ImagePicker from 'expo-image-picker';
+import { openSettings } from 'expo-linking';
+import { confirm } from '@/components/ui/confirm';
+import { toast } from '@/components/ui/toast';
+import { Refusal, refuse } from '@/domain/errors';
+import { PHOTO_LIMITS } from '@/domain/photos';
+import { t } from '@/i18n';
+import { encodeJpeg } from './encode';
+import type { LocalPhoto } from './localPhoto';
+
+export type PhotoSource = 'library' | 'camera';
+
+const MEGABYTE = 1024 * 1024;
+const HEIC = /hei[cf]$/i;
+
+async function mayOpen(source: PhotoSource): Promise<boolean> {
+  const { granted } = await (source === 'camera'
+    ? ImagePicker.requestCameraPermissionsAsync()
+    : ImagePicker.requestMediaLibraryPermissionsAsync());
+  if (granted) return true;
+  const wantsSettings = await confirm({
+    title: t(`photos.denied.${source}.title`),
+    message: t(`photos.denied.${source}.message`),
+    confirmLabel: t('photos.openSettings'),
+    cancelLabel: t('photos.notNow'),
+  });
+  if (wantsSettings) await openSettings();
+  return false;
+}
+
+async function prepare({ uri, fileSize = 0, mimeType = '' }: ImagePicker.ImagePickerAsset) {
+  if (fileSize > PHOTO_LIMITS.pickedBytes) {
+    refuse('photoTooLarge', { megabytes: PHOTO_LIMITS.pickedBytes / MEGABYTE });
+  }
+  return encodeJpeg(uri).catch(() => refuse(HEIC.test(mimeType) ? 'heicUnreadable' : 'notAPhoto'));
+}
+
+function explain(error: unknown): [] {
+  toast(error instanceof Refusal ? error.message : t('errors.notAPhoto'), { tone: 'danger' });
+  return [];
+}
+
+async function prepareAll({ assets }: ImagePicker.ImagePickerResult, limit: number) {
+  if (!assets) return [];
+  if (assets.length > limit) toast(t('photos.roomFor', { count: limit }));
+  const photos: LocalPhoto[] = [];
+  // One at a time, since a decoded photo can take 200 MB.
+  for (const asset of assets.slice(0, limit)) {
+    await prepare(asset).then((photo) => photos.push(photo), explain);
+  }
+  return photos;
+}
+
+/**
+ * Resolves to up to `limit` upright JPEGs with no EXIF. It tells the person itself about denied
+ * access or a file that it cannot use, and never rejects.
+ */
+export async function pickPhotos(
+  source: PhotoSource = 'library',
+  limit = 1,
+): Promise<LocalPhoto[]> {
+  if (!(await mayOpen(source))) return [];
+  const picking =
+    source === 'camera'
+      ? ImagePicker.launchCameraAsync()
+      : ImagePicker.launchImageLibraryAsync({
+          allowsMultipleSelection: limit > 1,
+          selectionLimit: limit,
+          orderedSelection: true,
+        });
+  return picking.then((result) => prepareAll(result, limit), explain);
+}
+
+/** What was picked just before Android restarted the app, which it may do behind the picker. */
+export async function recoverPickedPhotos(limit = 1): Promise<LocalPhoto[]> {
+  const result = await ImagePicker.getPendingResultAsync();
+  return result && 'assets' in result ? prepareAll(result, limit) : [];
+}
