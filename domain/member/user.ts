@@ -1,4 +1,5 @@
 import type { Tier } from '../billing/entitlement';
+import type { CommitteeNotice } from '../moderation/notice';
 
 export const STATUSES = [
   'draft',
@@ -33,6 +34,10 @@ export interface User {
   decidedAt: number | null;
   /** The committee's words to this person. */
   note: string | null;
+  /** Warnings and the like that are still to be read. */
+  notices: CommitteeNotice[];
+  /** How staff find this person by name. */
+  searchKeys: string[];
   termsAcceptedAt: number | null;
   /** The one-time moments that have been shown. */
   seenIntros: Intro[];
@@ -61,6 +66,8 @@ export function newUser(account: Pick<User, 'id' | 'phone' | 'identityKey'>, now
     submittedAt: null,
     decidedAt: null,
     note: null,
+    notices: [],
+    searchKeys: [],
     termsAcceptedAt: null,
     seenIntros: [],
     purgeAt: null,

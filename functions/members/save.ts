@@ -2,6 +2,7 @@ import type { Transaction } from 'firebase-admin/firestore';
 import { tierAt } from '@/domain/billing/entitlement';
 import { refuse } from '@/domain/errors';
 import { listingOf, type Member } from '@/domain/member/listing';
+import { searchKeysOf } from '@/domain/moderation/search';
 import { readAll, writeChange } from '../core/firestore';
 import type { Server } from '../core/server';
 import { placeInRosters } from '../discover/rosters';
@@ -39,7 +40,12 @@ export async function saveMember(
     listedBefore,
     listed,
   );
-  const user = { ...after.user, rosterIds, tier: tierAt(after.entitlement, server.now()) };
+  const user = {
+    ...after.user,
+    rosterIds,
+    tier: tierAt(after.entitlement, server.now()),
+    searchKeys: searchKeysOf(after.profile?.firstName ?? ''),
+  };
 
   writeChange(transaction, users(server).doc(id), before.user, user);
   writeChange(transaction, profiles(server).doc(id), before.profile, after.profile);

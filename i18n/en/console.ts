@@ -1,3 +1,5 @@
-export const text = {};
+export const text = {
+  menu: 'Committee menu',
+};
 
 export const errors = {};
