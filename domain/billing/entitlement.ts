@@ -10,6 +10,10 @@ export interface Entitlement {
   expiresAt: number;
   willRenew: boolean;
   productId: string;
+  /** Present when another plan takes over at the renewal. */
+  nextProductId?: string;
+  /** Present while the store is trying to collect a payment that failed. */
+  paymentFailed?: true;
 }
 
 type Held = Pick<Entitlement, 'tier' | 'expiresAt'> | null;
