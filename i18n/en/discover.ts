@@ -1,3 +1,45 @@
-export const text = {};
+export const text = {
+  like: 'Like',
+  pass: 'Pass',
+  rewind: 'Rewind',
+  write: 'Send a direct message',
+  reply: 'Reply',
+  replyTo: 'Reply to “{{prompt}}”',
+  likesLeft_zero: 'No likes left',
+  likesLeft_one: '1 like left',
+  likesLeft_other: '{{count}} likes left',
+  likesLeftShort: '{{count}} left',
+  offline: 'You’re offline. Likes and passes need a connection.',
+  nothingToRewind: 'Nothing to rewind yet. It takes back your swipes since you opened Akoma.',
+  rewoundElsewhere: 'Your last swipe is undone. That member isn’t in Discover right now.',
+  empty: {
+    title: 'No new members nearby',
+    narrow: 'You’ve met everyone who fits your filters. There may be more just beyond them.',
+    widest: 'You’ve met everyone for now. New members appear here as the committee welcomes them.',
+    widenDistance: 'Widen to {{distance}}',
+    widenAges: 'Widen to ages {{low}} to {{high}}',
+    lookAgain: 'Look again',
+    editFilters: 'Edit filters',
+  },
+  filters: {
+    title: 'Filters',
+    reset: 'Reset',
+    age: 'Age',
+    andOver: '{{age}}+',
+    distance: 'Distance',
+    apply: 'Show members',
+  },
+  city: {
+    title: 'Browse another city',
+    now: 'Now: {{city}}, {{region}}',
+    notice:
+      'You’ll appear in Discover there instead of at home, and your card will say “Visiting” that city.',
+    seenAs: 'Members see “Visiting {{city}}” on your card',
+    goHome: 'Back to {{city}}',
+  },
+  match: { sayHello: 'Say hello', keepBrowsing: 'Keep browsing' },
+};
 
-export const errors = {};
+export const errors = {
+  rewindNotLatest: 'You’ve answered someone else since then, so that swipe can’t be rewound.',
+};
