@@ -1,6 +1,6 @@
 import type { Href } from 'expo-router';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { BackButton } from '@/components/ui/BackButton';
 import { Text } from '@/components/ui/Text';
 import { layout, space } from '@/constants/theme';
@@ -18,11 +18,17 @@ interface HeaderProps {
   children?: ReactNode;
 }
 
+const NARROW_BELOW = 360;
+
 export function Header(props: HeaderProps) {
   const { title, subtitle, overline, back, onBack, actions, children } = props;
   const hasBack = back !== undefined || onBack !== undefined;
+  const narrow = useWindowDimensions().width < NARROW_BELOW;
+  // A single word shrinks to fit, since it has nowhere to wrap.
+  const fit = !title?.includes(' ') && { numberOfLines: 1, adjustsFontSizeToFit: true };
+
   return (
-    <View style={styles.header}>
+    <View style={[styles.header, narrow && styles.narrowHeader]}>
       {hasBack && <BackButton fallback={back} onPress={onBack} />}
       <View style={styles.middle}>
         {overline ? (
@@ -31,7 +37,13 @@ export function Header(props: HeaderProps) {
           </Text>
         ) : null}
         {title ? (
-          <Text role="heading" variant={hasBack ? 'heading' : 'title'} maxFontSizeMultiplier={1.3}>
+          <Text
+            role="heading"
+            variant={hasBack ? 'heading' : 'title'}
+            maxFontSizeMultiplier={1.3}
+            {...fit}
+            style={narrow && !hasBack && styles.narrowTitle}
+          >
             {title}
           </Text>
         ) : null}
@@ -54,5 +66,7 @@ const styles = StyleSheet.create({
     gap: space.md,
     minHeight: layout.touchTarget,
   },
+  narrowHeader: { gap: space.sm },
+  narrowTitle: { fontSize: 24, lineHeight: 30 },
   middle: { flex: 1 },
 });

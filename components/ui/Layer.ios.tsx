@@ -3,10 +3,15 @@ import { FullWindowOverlay } from 'react-native-screens';
 import type { LayerProps } from '@/components/ui/Layer';
 
 // iOS drops a Modal that opens beside another, or while one closes. Window overlays simply stack.
-export function Layer({ label, onClose, children }: LayerProps) {
+export function Layer({ label, covered, onClose, children }: LayerProps) {
   return (
-    <FullWindowOverlay unstable_accessibilityContainerViewIsModal>
-      <View aria-label={label} onAccessibilityEscape={onClose} style={StyleSheet.absoluteFill}>
+    <FullWindowOverlay unstable_accessibilityContainerViewIsModal={!covered}>
+      <View
+        aria-label={label}
+        aria-hidden={covered}
+        onAccessibilityEscape={onClose}
+        style={StyleSheet.absoluteFill}
+      >
         {children}
       </View>
     </FullWindowOverlay>

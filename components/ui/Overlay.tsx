@@ -6,7 +6,7 @@ import { Layer } from '@/components/ui/Layer';
 import { ToastHost } from '@/components/ui/ToastHost';
 import { fixedColors, motion, space } from '@/constants/theme';
 import { useEased } from '@/hooks/ui/useEased';
-import { useOverlayId } from '@/hooks/ui/useOverlays';
+import { useOverlayId, useOverlays } from '@/hooks/ui/useOverlays';
 
 interface OverlayProps {
   visible: boolean;
@@ -29,6 +29,7 @@ function Mounted(props: OverlayProps & { onSettle: () => void }) {
   const { visible, label, centered, onClose, onSettle, children } = props;
   const { top } = useSafeAreaInsets();
   const id = useOverlayId(visible);
+  const covered = useOverlays(({ ids }) => ids.slice(0, -1).includes(id));
   const shown = useEased(visible ? 1 : 0, {
     from: 0,
     duration: visible ? motion.normal : motion.fast,
@@ -36,7 +37,7 @@ function Mounted(props: OverlayProps & { onSettle: () => void }) {
   });
 
   return (
-    <Layer label={label} onClose={onClose}>
+    <Layer label={label} covered={covered} onClose={onClose}>
       <Animated.View
         aria-hidden
         onStartShouldSetResponder={() => visible}

@@ -2,7 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
 import { useState, type ReactNode } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 import {
   KeyboardAvoidingView,
   KeyboardAwareScrollView,
@@ -57,8 +57,19 @@ function Page({ scroll, header, padded = true, contentStyle, ...props }: PagePro
 function FixedBody({ footer, contentStyle, children }: BodyProps) {
   const styles = useStyles();
   const bottom = useBottomInset();
+  const frame = useSafeAreaFrame();
+  // A banner can push the page down, which the avoiding view cannot tell by itself.
+  const [pageTop, setPageTop] = useState(0);
+
   return (
-    <KeyboardAvoidingView behavior="padding" style={[styles.fill, { marginBottom: bottom }]}>
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={pageTop}
+      onLayout={({ nativeEvent: { layout } }) =>
+        setPageTop(frame.height - bottom - layout.height - layout.y)
+      }
+      style={[styles.fill, { marginBottom: bottom }]}
+    >
       <View style={[styles.fill, contentStyle]}>{children}</View>
       {footer ? <View style={styles.footer}>{footer}</View> : null}
     </KeyboardAvoidingView>

@@ -101,6 +101,6 @@ const useStyles = makeStyles(({ colors }) => ({
   titleRow: { flexDirection: 'row', alignItems: 'center', gap: space.md },
   // Close is drawn last but comes first, so that focus lands on it when the sheet opens.
   actions: { flexDirection: 'row-reverse', gap: space.lg },
-  content: { gap: space.lg, padding: 20, paddingTop: space.xs },
+  content: { gap: space.lg, padding: 20, paddingTop: space.sm },
   footer: { gap: space.sm, padding: 20, paddingTop: space.xs },
 }));

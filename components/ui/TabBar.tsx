@@ -66,6 +66,7 @@ const useStyles = makeStyles(({ colors }) => ({
   bar: {
     ...shadows.floating,
     flexDirection: 'row',
+    paddingHorizontal: space.xs,
     borderRadius: radius.lg,
     borderWidth: 1,
     borderColor: colors.border,

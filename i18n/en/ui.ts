@@ -3,7 +3,7 @@ export const text = {
   clearSearch: 'Clear search',
   errorTitle: 'That didn’t load',
   offlineTitle: 'You’re offline',
-  offlineMessage: 'This will load as soon as you’re connected again.',
+  offlineMessage: 'This will load when you’re back online.',
   counter: '{{length, number}} / {{max, number}}',
   countOver: '{{max, number}}+',
   labelWithBadge: '{{label}}, {{badge}} new',
