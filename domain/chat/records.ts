@@ -8,6 +8,10 @@ export interface Message {
   fromId: string;
   text: string;
   photoKey: string | null;
+  /** The photo's width over its height, so that its place is kept while it loads. */
+  photoAspect?: number;
+  /** The photo came before its recipient had written, so it shows only once they ask. */
+  covered?: boolean;
   quote: PromptAnswer | null;
   sentAt: number;
   readAt: number | null;
@@ -25,4 +29,10 @@ export interface Match {
   endedAt: number | null;
   lastActivityAt: number;
   lastMessage: Message | null;
+  /** False for a new match, and true from its first message on. */
+  started: boolean;
+  /** Those of the two who have written. */
+  writerIds: string[];
+  /** By the id of the person who has yet to read them. */
+  unread: Record<string, number>;
 }

@@ -1,3 +1,4 @@
+import { withMessage } from '@/domain/chat/match';
 import type { Match, Message } from '@/domain/chat/records';
 import { flip, pairId, type Pair } from '@/domain/pair/pair';
 import { directMessageOf } from '@/domain/pair/records';
@@ -31,7 +32,7 @@ export function openMatch(server: Server, writer: Writer, pair: Pair): void {
   const id = pairId(userA, userB);
   const opening = openingMessages(pair);
   for (const message of opening) writer.set(messages(server, id).doc(message.id), message);
-  writer.set(matches(server).doc(id), {
+  const match: Match = {
     id,
     userA,
     userB,
@@ -41,8 +42,12 @@ export function openMatch(server: Server, writer: Writer, pair: Pair): void {
     active: true,
     endedAt: null,
     lastActivityAt: server.now(),
-    lastMessage: opening.at(-1) ?? null,
-  });
+    lastMessage: null,
+    started: false,
+    writerIds: [],
+    unread: { [userA]: 0, [userB]: 0 },
+  };
+  writer.set(matches(server).doc(id), opening.reduce(withMessage, match));
 }
 
 export function closeMatch(server: Server, writer: Writer, { mine, theirs }: Pair): void {
