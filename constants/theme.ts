@@ -88,6 +88,14 @@ export const photoGradient = [
   'rgba(0, 0, 0, 0.92)',
 ] as const;
 
+/** The figures that stand in for members whom a free member may not see yet. */
+export const silhouettes = [
+  { ground: '#B69CE6', skin: '#7B4A2D', clothes: '#4C2889' },
+  { ground: '#E5A055', skin: '#5E3823', clothes: '#7D2140' },
+  { ground: '#93BBA5', skin: '#8F5634', clothes: '#233252' },
+  { ground: '#E0A5B2', skin: '#6B4028', clothes: '#1F5F4E' },
+] as const;
+
 export const fonts = {
   serif: 'Fraunces-SemiBold',
   regular: 'PlusJakartaSans-Regular',

@@ -1,21 +1,17 @@
 import * as z from 'zod';
+import { MOST_HELD } from '@/domain/discover/deck';
 import { passesFilters } from '@/domain/discover/filters';
 import { choosePage, type Candidate } from '@/domain/discover/ranking';
 import { filtersSchema } from '@/domain/discover/schema';
-import { refuse } from '@/domain/errors';
 import { wholeKm } from '@/domain/geo';
 import { positionAt } from '@/domain/member/listing';
 import { canSee } from '@/domain/member/visibility';
 import { shownAge, utcDate } from '@/domain/profile/age';
 import { idSchema } from '@/domain/schemas';
-import { readAll } from '../core/firestore';
 import { operation } from '../core/operation';
-import { listings } from '../members/collections';
 import { signedCard } from '../members/encounters';
-import { readRelations } from '../pairs/seen';
+import { readOutlook } from './outlook';
 import { readNearby } from './rosters';
-
-const MOST_HELD = 200;
 
 export const page = operation({
   access: 'member',
@@ -26,11 +22,7 @@ export const page = operation({
   }),
   hourlyLimit: 1000,
   async run(server, { filters, heldIds }, caller) {
-    const [[viewer], relationWith] = await Promise.all([
-      readAll(server.db, [listings(server).doc(caller.id)]),
-      readRelations(server, caller.id),
-    ]);
-    if (!viewer) refuse('forbidden');
+    const { viewer, relationWith, readShown } = await readOutlook(server, caller.id);
     const now = server.now();
     const today = utcDate(now);
     const centre = positionAt(viewer, now);
@@ -47,17 +39,8 @@ export const page = operation({
     }
 
     // The rule runs again on the listings, so a stale roster can never show someone who is hidden.
-    const chosen = choosePage(candidates, Math.random);
-    const shown = (
-      await readAll(
-        server.db,
-        chosen.map(({ id }) => listings(server).doc(id)),
-      )
-    )
-      .filter((target) => target !== undefined)
-      .filter((target) =>
-        canSee({ viewer, target, relation: relationWith(target.id) }, 'deck', now),
-      );
+    const chosen = choosePage(candidates, Math.random).map(({ id }) => id);
+    const shown = await readShown(chosen, 'deck');
     return {
       cards: await Promise.all(
         shown.map((target) => signedCard(server, { viewer, target }, { inDiscover: true })),

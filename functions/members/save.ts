@@ -1,5 +1,6 @@
 import type { Transaction } from 'firebase-admin/firestore';
 import { tierAt } from '@/domain/billing/entitlement';
+import { endLapsedVisit } from '@/domain/discover/visit';
 import { refuse } from '@/domain/errors';
 import { listingOf, type Member } from '@/domain/member/listing';
 import { searchKeysOf } from '@/domain/moderation/search';
@@ -29,8 +30,9 @@ export async function saveMember(
   server: Server,
   transaction: Transaction,
   before: Member,
-  after: Member,
+  changed: Member,
 ): Promise<Member> {
+  const after = endLapsedVisit(before, changed, server.now());
   const { id } = after.user;
   const [listedBefore, listed] = [listingOf(before), listingOf(after)];
   const rosterIds = await placeInRosters(

@@ -44,13 +44,16 @@ export async function placeAt(point: Point): Promise<Place> {
   return best ? placeOf(best.city, snapped) : refuse('unknownCity');
 }
 
+export async function cityCentre(cityId: number): Promise<Place> {
+  const city = (await loadCities()).find((known) => known.cityId === cityId);
+  return city ? placeOf(city) : refuse('unknownCity');
+}
+
 /** The server's own account of a place that the app sends back, so a name cannot be forged. */
 export async function confirmPlace({
   cityId,
   ...point
 }: Point & { cityId: number }): Promise<Place> {
-  const city =
-    (await loadCities()).find((known) => known.cityId === cityId) ?? refuse('unknownCity');
-  const centre = placeOf(city);
+  const centre = await cityCentre(cityId);
   return haversineKm(centre, snap(point)) === 0 ? centre : placeAt(point);
 }

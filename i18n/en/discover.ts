@@ -41,5 +41,5 @@ export const text = {
 };
 
 export const errors = {
-  rewindNotLatest: 'You’ve answered someone else since then, so that swipe can’t be rewound.',
+  rewindNotLatest: 'That isn’t your latest swipe anymore, so it can’t be rewound.',
 };

@@ -1,0 +1,25 @@
+import { refuse } from '@/domain/errors';
+import { canSee, type Setting } from '@/domain/member/visibility';
+import { readAll } from '../core/firestore';
+import type { Server } from '../core/server';
+import { listings } from '../members/collections';
+import { readRelations } from '../pairs/seen';
+
+/** A member and how they stand with everyone, in five reads. Each person shown then costs one more. */
+export async function readOutlook(server: Server, viewerId: string) {
+  const [[viewer], relationWith] = await Promise.all([
+    readAll(server.db, [listings(server).doc(viewerId)]),
+    readRelations(server, viewerId),
+  ]);
+  if (!viewer) refuse('forbidden');
+
+  const readShown = async (ids: string[], setting: Setting) => {
+    const refs = ids.map((id) => listings(server).doc(id));
+    return (await readAll(server.db, refs))
+      .filter((target) => target !== undefined)
+      .filter((target) =>
+        canSee({ viewer, target, relation: relationWith(target.id) }, setting, server.now()),
+      );
+  };
+  return { viewer, relationWith, readShown };
+}
