@@ -18,6 +18,7 @@ import { requests } from './requests';
 import { review } from './review';
 import { safety } from './safety';
 import { signIn } from './signIn';
+import { staff } from './staff';
 
 export const features = [
   account,
@@ -39,6 +40,7 @@ export const features = [
   review,
   safety,
   signIn,
+  staff,
 ];
 
 export const operations = {
@@ -61,6 +63,7 @@ export const operations = {
   ...review.operations,
   ...safety.operations,
   ...signIn.operations,
+  ...staff.operations,
 };
 
 type Operations = typeof operations;

@@ -1,1 +1,7 @@
-export { Curtain as default } from '@/components/shell/Curtain';
+import { Redirect } from 'expo-router';
+import { useSections } from '@/hooks/console/useSections';
+
+export default function ConsoleHome() {
+  const [first] = useSections().sections;
+  return first ? <Redirect href={`/console/${first.name}`} /> : null;
+}

@@ -10,3 +10,6 @@ export function searchKeysOf(name: string): string[] {
     Array.from(word).map((_, index, letters) => letters.slice(0, index + 1).join(''));
   return unique([searchKey(name), ...fold(name).split(' ')].flatMap(beginnings));
 }
+
+/** No name holds a digit. */
+export const isPhoneSearch = (typed: string) => /\p{Nd}/u.test(typed);

@@ -4,6 +4,9 @@ export type AuditAction =
   | `application_${Verdict}`
   | `role_${'granted' | 'revoked'}`
   | `change_${'approved' | 'refused'}`
+  | `member_${'warned' | 'removed'}`
+  | 'report_dismissed'
+  | 'photo_taken_down'
   | `ad_${'saved' | 'deleted'}`
   | `post_${'pinned' | 'unpinned' | 'locked' | 'unlocked' | 'taken_down'}`;
 

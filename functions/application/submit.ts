@@ -12,6 +12,7 @@ import { bumpRevision } from '../core/revisions';
 import { requireUploaded } from '../media/photos';
 import { changeMember } from '../members/save';
 import { confirmPlace } from '../places/cities';
+import { tally } from '../review/totals';
 import { identities } from '../signIn/accounts';
 import { applications } from './collections';
 
@@ -77,6 +78,7 @@ export const submit = operation({
         history: identity?.history ?? [],
       });
       bumpRevision(server, transaction, 'applications');
+      tally(server, transaction, { submitted: 1 });
       return { profile, user: { ...waitlisted, applicationId: id, termsAcceptedAt: now } };
     });
   },

@@ -10,6 +10,7 @@ import { readMember, saveMember } from '../members/save';
 import { notify } from '../notifications/notify';
 import { recordHistory } from '../signIn/accounts';
 import { audit } from '../staff/audit';
+import { tally } from './totals';
 
 export const decide = operation({
   access: 'reviewer',
@@ -44,6 +45,7 @@ export const decide = operation({
         targetId: user.id,
         note,
       });
+      tally(server, transaction, { [decision]: 1, waited: now - application.submittedAt });
       bumpRevision(server, transaction, 'applications');
       notify(server, transaction, {
         toId: user.id,

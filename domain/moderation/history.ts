@@ -1,0 +1,23 @@
+import type { HistoryEvent } from '../review/application';
+import type { AuditAction } from '../staff/audit';
+
+/** One line of what the committee knows about a person. */
+export interface HistoryLine {
+  event: AuditAction | 'applied' | 'reported' | `earlier_${HistoryEvent['event']}`;
+  at: number;
+  actorName?: string | null;
+  note?: string | null;
+}
+
+export const fromEarlierAccount = ({ event, at }: HistoryEvent): HistoryLine => ({
+  event: `earlier_${event}`,
+  at,
+});
+
+/** What only the phone number or Apple id remembers. The audit log has this account's decisions. */
+export function rememberedLines(history: HistoryEvent[], accountCreatedAt: number): HistoryLine[] {
+  return history.flatMap(({ event, at }) => {
+    if (at < accountCreatedAt) return fromEarlierAccount({ event, at });
+    return event === 'reported' ? { event, at } : [];
+  });
+}

@@ -1,0 +1,50 @@
+import type { Transaction } from 'firebase-admin/firestore';
+import { refuse } from '@/domain/errors';
+import type { Member } from '@/domain/member/listing';
+import { moveStatus } from '@/domain/member/status';
+import type { User } from '@/domain/member/user';
+import { removalSchema } from '@/domain/moderation/schema';
+import { t } from '@/i18n';
+import { operation } from '../core/operation';
+import type { Server } from '../core/server';
+import { readMember, saveMember } from '../members/save';
+import { notify } from '../notifications/notify';
+import { partWays } from '../pairs/partWays';
+import { recordHistory } from '../signIn/accounts';
+import { audit } from '../staff/audit';
+
+/** Ends a membership. It reads nothing through the transaction, so it may follow other writes. */
+export async function removeMember(
+  server: Server,
+  transaction: Transaction,
+  staff: User,
+  member: Member | null,
+  note: string,
+): Promise<void> {
+  if (!member || member.user.deletedAt !== null) refuse('memberUnavailable');
+  if (member.user.id === staff.id) refuse('ownCase');
+  if (member.user.status === 'removed') return;
+
+  const user = moveStatus(member.user, 'removed', server.now(), note);
+  await saveMember(server, transaction, member, { ...member, user });
+  recordHistory(server, transaction, user, 'removed');
+  audit(server, transaction, staff, { action: 'member_removed', targetId: user.id, note });
+  partWays.enqueue(server, transaction, { userId: user.id });
+  notify(server, transaction, {
+    toId: user.id,
+    kind: 'account',
+    title: t('moderation.remove.push.title'),
+    body: t('moderation.remove.push.body'),
+    path: '/',
+  });
+}
+
+export const remove = operation({
+  access: 'moderator',
+  input: removalSchema,
+  run: (server, { userId, note }, caller) =>
+    server.db.runTransaction(async (transaction) => {
+      const member = await readMember(server, userId, transaction);
+      await removeMember(server, transaction, caller.user, member, note);
+    }),
+});

@@ -1,0 +1,56 @@
+import type { Query } from 'firebase-admin/firestore';
+import * as z from 'zod';
+import { STATUSES, type Status, type User } from '@/domain/member/user';
+import { isPhoneSearch, searchKey } from '@/domain/moderation/search';
+import { contentOf, type Profile } from '@/domain/profile/profile';
+import { lineSchema } from '@/domain/schemas';
+import { normalizePhone } from '@/domain/signIn/phone';
+import { readAll } from '../core/firestore';
+import { operation } from '../core/operation';
+import { cursorSchema, readPage } from '../core/paging';
+import type { Server } from '../core/server';
+import { signPhotos } from '../media/photos';
+import { profiles, users } from '../members/collections';
+
+const HAVE_APPLIED = STATUSES.filter((status) => status !== 'draft');
+const HAVE_JOINED: Status[] = ['accepted', 'removed'];
+
+function matching(people: Query<User>, typed: string): Query<User> {
+  if (!typed) return people;
+  if (!isPhoneSearch(typed)) return people.where('searchKeys', 'array-contains', searchKey(typed));
+  const phone = normalizePhone(typed) ?? normalizePhone(typed.replace(/^(00)?/, '+'));
+  return people.where('phone', '==', phone ?? typed);
+}
+
+async function recordOf(server: Server, user: User, profile: Profile | undefined) {
+  return {
+    id: user.id,
+    status: user.status,
+    phoneEnding: user.phone?.slice(-4) ?? null,
+    /** Null once a closed profile has been erased. */
+    content: profile ? contentOf(profile) : null,
+    photos: await signPhotos(server, profile?.photoKeys ?? []),
+  };
+}
+
+/** Newest accounts first. Applicants are the reviewers' business, so a moderator finds none. */
+export const search = operation({
+  access: 'moderator',
+  input: z.object({ query: lineSchema({ min: 0, max: 60 }), after: cursorSchema }),
+  async run(server, { query, after }, caller) {
+    const people = users(server)
+      .where('deletedAt', '==', null)
+      .where('status', 'in', caller.user.role === 'reviewer' ? HAVE_APPLIED : HAVE_JOINED);
+    const page = await readPage(matching(people, query), {
+      by: 'createdAt',
+      direction: 'desc',
+      after,
+    });
+    const found = await readAll(
+      server.db,
+      page.items.map(({ id }) => profiles(server).doc(id)),
+    );
+    const records = page.items.map((user, index) => recordOf(server, user, found[index]));
+    return { ...page, items: await Promise.all(records) };
+  },
+});

@@ -1,0 +1,29 @@
+import * as z from 'zod';
+import { utcDate } from '@/domain/profile/age';
+import { OVERVIEW_SPANS, sumOf, type DayTotals } from '@/domain/review/totals';
+import { DAY } from '@/domain/time';
+import { readAll, readQuery } from '../core/firestore';
+import { operation } from '../core/operation';
+import { pendingApplications } from './queue';
+import { reviewTotals } from './totals';
+
+export const overview = operation({
+  access: 'reviewer',
+  input: z.object({ span: z.literal(OVERVIEW_SPANS) }),
+  async run(server, { span }) {
+    const dates = Array.from({ length: span }, (_, ago) =>
+      utcDate(server.now() - ago * DAY),
+    ).reverse();
+    const [stored, [oldest]] = await Promise.all([
+      readAll(
+        server.db,
+        dates.map((date) => reviewTotals(server).doc(date)),
+      ),
+      readQuery(pendingApplications(server).orderBy('submittedAt').limit(1)),
+    ]);
+    return {
+      days: dates.map((date, index): DayTotals => ({ date, ...sumOf([stored[index] ?? {}]) })),
+      oldestSubmittedAt: oldest?.submittedAt ?? null,
+    };
+  },
+});

@@ -1,0 +1,27 @@
+import * as z from 'zod';
+import type { Application } from '@/domain/review/application';
+import { applications } from '../application/collections';
+import { operation } from '../core/operation';
+import { cursorSchema, readPage } from '../core/paging';
+import type { Server } from '../core/server';
+import { signPhotos } from '../media/photos';
+
+export const pendingApplications = (server: Server) =>
+  applications(server).where('decision', '==', 'pending');
+
+async function withPhotos(server: Server, application: Application) {
+  const { id, userId, submittedAt, version, content, previous, history } = application;
+  const photos = await signPhotos(server, content.photoKeys);
+  return { id, userId, submittedAt, version, content, previous, history, photos };
+}
+
+/** Each item is the whole application, so that opening the next one needs no call. */
+export const queue = operation({
+  access: 'reviewer',
+  input: z.object({ after: cursorSchema }),
+  async run(server, { after }) {
+    const oldestFirst = { by: 'submittedAt', direction: 'asc', after } as const;
+    const { items, next } = await readPage(pendingApplications(server), oldestFirst);
+    return { items: await Promise.all(items.map((item) => withPhotos(server, item))), next };
+  },
+});

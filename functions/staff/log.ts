@@ -1,0 +1,38 @@
+import * as z from 'zod';
+import { unique } from '@/domain/lists';
+import { readAll } from '../core/firestore';
+import { operation } from '../core/operation';
+import { cursorSchema, readPage } from '../core/paging';
+import type { Server } from '../core/server';
+import { profiles, users } from '../members/collections';
+import { auditLog } from './audit';
+
+/** The log holds only ids, so a name goes when its account does. Staff may have no profile. */
+async function readNames(server: Server, ids: string[]) {
+  const names = new Map<string | null, string | null>();
+  const found = await readAll(
+    server.db,
+    ids.map((id) => profiles(server).doc(id)),
+  );
+  for (const profile of found) if (profile) names.set(profile.userId, profile.firstName);
+  const others = ids.filter((id) => !names.has(id)).map((id) => users(server).doc(id));
+  for (const user of await readAll(server.db, others)) if (user) names.set(user.id, user.staffName);
+  return names;
+}
+
+export const log = operation({
+  access: 'reviewer',
+  input: z.object({ after: cursorSchema }),
+  async run(server, { after }) {
+    const { items, next } = await readPage(auditLog(server), {
+      by: 'at',
+      direction: 'desc',
+      after,
+    });
+    const names = await readNames(server, unique(items.flatMap(({ targetId }) => targetId ?? [])));
+    return {
+      items: items.map((entry) => ({ ...entry, targetName: names.get(entry.targetId) ?? null })),
+      next,
+    };
+  },
+});
