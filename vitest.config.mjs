@@ -8,9 +8,9 @@ const { EXAMPLE_SETTINGS, moduleAliases } = tsx.require(
 
 const aliases = moduleAliases(process.env.AKOMA_SETTINGS ?? EXAMPLE_SETTINGS);
 
-const project = (name, folders) => ({
+const project = (name, folders, setupFiles = []) => ({
   extends: true,
-  test: { name, include: folders.map((folder) => `test/${folder}/**/*.test.ts`) },
+  test: { name, setupFiles, include: folders.map((folder) => `test/${folder}/**/*.test.ts`) },
 });
 
 export default defineConfig({
@@ -23,7 +23,7 @@ export default defineConfig({
     hookTimeout: 120_000,
     projects: [
       project('domain', ['domain']),
-      project('server', ['server', 'rules', 'contracts']),
+      project('server', ['server', 'rules', 'contracts'], ['test/support/enforceIndexes.ts']),
       project('release', ['release']),
     ],
   },

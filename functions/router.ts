@@ -17,6 +17,14 @@ const CONTENTION: unknown[] = [
   GrpcStatus.RESOURCE_EXHAUSTED,
 ];
 
+// Far above any real input, so that a huge one is turned away before it is examined.
+const MOST_INPUT_CHARACTERS = 64_000;
+
+function readInput({ input }: Operation, raw: unknown): unknown {
+  if (JSON.stringify(raw ?? null).length > MOST_INPUT_CHARACTERS) refuse('inputTooLarge');
+  return requireValid(input, raw);
+}
+
 async function readCaller(server: Server, id: string): Promise<Caller> {
   const [user, entitlement = null] = await readAll(server.db, [
     users(server).doc(id),
@@ -35,8 +43,7 @@ async function run(
 ): Promise<unknown> {
   const operation = table.get(name) ?? refuse('unknownOperation');
   const { access, hourlyLimit } = operation;
-  if (access === 'anyone')
-    return operation.run(server, requireValid(operation.input, rawInput), null);
+  if (access === 'anyone') return operation.run(server, readInput(operation, rawInput), null);
   if (!userId) refuse('signedOut');
 
   const [caller, [usage]] = await Promise.all([
@@ -44,7 +51,7 @@ async function run(
     readAll(server.db, hourlyLimit ? [rates(server).doc(userId)] : []),
   ]);
   requireAccess(caller, access);
-  const input = requireValid(operation.input, rawInput);
+  const input = readInput(operation, rawInput);
   if (hourlyLimit && callsThisHour(server, usage, name) >= hourlyLimit) {
     refuse('tooFast', { limit: hourlyLimit });
   }

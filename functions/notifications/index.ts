@@ -4,7 +4,7 @@ import { operation } from '../core/operation';
 import { keyedHash, requireProvider, type Server } from '../core/server';
 import { devices, sendPush } from './notify';
 
-const tokenInput = z.object({ token: z.string().min(1).max(4096) });
+const tokenInput = z.object({ token: z.string().regex(/^[ -~]{1,4096}$/) });
 
 const deviceRef = (server: Server, token: string) =>
   devices(server).doc(keyedHash(server, 'device', token));

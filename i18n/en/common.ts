@@ -31,6 +31,7 @@ export const text = {
 
 export const errors = {
   invalidInput: '{{reason}}',
+  inputTooLarge: 'That is far too long to send. Shorten it and try again.',
   malformed: 'Something in that request was missing or not valid. Nothing was changed.',
   unknownOperation: 'This version of Akoma is out of date. Please update the app.',
   signedOut: 'Please sign in to continue.',

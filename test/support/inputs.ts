@@ -26,6 +26,7 @@ const USUAL_FIELDS = {
   phone: ['(404) 555-0123'],
   startsOn: ['2027-01-01'],
   timeZone: ['America/Chicago'],
+  url: ['example.com'],
   version: [1],
 };
 
