@@ -30,6 +30,8 @@ export interface DirectMessage {
 export interface Block {
   blockerId: string;
   blockedId: string;
+  /** As the blocker knew it, for their list. */
+  blockedName?: string;
   createdAt: number;
 }
 

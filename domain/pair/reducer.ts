@@ -5,7 +5,7 @@ import { relationOf } from './relation';
 export type PairEvent =
   | { type: SwipeAction | 'rewind'; id: string }
   | ({ type: 'request'; withLike: boolean } & Pick<Request, 'id' | 'text' | 'quote'>)
-  | { type: 'accept' | 'decline' | 'unmatch' | 'block' | 'unblock' | 'leave' };
+  | { type: 'accept' | 'decline' | 'unmatch' | 'block' | 'unblock' | 'leave' | 'erase' };
 
 function withMine(pair: Pair, change: Partial<Side>): Pair {
   return { ...pair, mine: { ...pair.mine, ...change } };
@@ -92,5 +92,9 @@ export function reducePair(pair: Pair, event: PairEvent, now: number): Pair {
       return withMine(pair, { blockedAt: null });
     case 'leave':
       return parted(pair);
+    case 'erase':
+      // The direct messages that opened an ended chat go when the chat does.
+      if (pair.match !== 'ended') return pair;
+      return { ...withMine(pair, { request: null }), theirs: { ...pair.theirs, request: null } };
   }
 }

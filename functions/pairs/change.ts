@@ -1,4 +1,5 @@
 import { isDeepStrictEqual } from 'node:util';
+import type { Transaction } from 'firebase-admin/firestore';
 import { flip, pairId, SWIPE_ACTIONS, type Pair } from '@/domain/pair/pair';
 import { blockOf, directMessageOf, swipeOf } from '@/domain/pair/records';
 import { reducePair, type PairEvent } from '@/domain/pair/reducer';
@@ -6,6 +7,7 @@ import { relationOf } from '@/domain/pair/relation';
 import { closeMatch, openMatch } from '../chat/matches';
 import { writeChange, type Writer } from '../core/firestore';
 import type { Server } from '../core/server';
+import { sealChat } from '../safety/seal';
 import { blocks, directMessages, pairs, readPair, swipeRef } from './collections';
 import { markSeen } from './seen';
 
@@ -40,16 +42,27 @@ export function savePair(server: Server, writer: Writer, before: Pair, after: Pa
 }
 
 /** For the events that need no leave from the other person: decline, unmatch, block and the like. */
+export async function applyEvent(
+  server: Server,
+  transaction: Transaction,
+  before: Pair,
+  event: PairEvent,
+): Promise<Pair> {
+  const after = reducePair(before, event, server.now());
+  if (before.match === 'active' && after.match === 'ended')
+    await sealChat(server, transaction, after);
+  savePair(server, transaction, before, after);
+  return after;
+}
+
+/** `applyEvent`, in a transaction of its own. */
 export function changePair(
   server: Server,
   myId: string,
   theirId: string,
   event: PairEvent,
 ): Promise<Pair> {
-  return server.db.runTransaction(async (transaction) => {
-    const before = await readPair(server, myId, theirId, transaction);
-    const after = reducePair(before, event, server.now());
-    savePair(server, transaction, before, after);
-    return after;
-  });
+  return server.db.runTransaction(async (transaction) =>
+    applyEvent(server, transaction, await readPair(server, myId, theirId, transaction), event),
+  );
 }

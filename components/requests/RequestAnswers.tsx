@@ -1,0 +1,34 @@
+import Check from 'lucide-react-native/icons/check';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '@/components/ui/Button';
+import { space } from '@/constants/theme';
+import type { Card } from '@/domain/member/card';
+import { useAnswerRequest } from '@/hooks/requests/useAnswerRequest';
+import { t } from '@/i18n';
+
+export function RequestAnswers({ sender }: { sender: Card }) {
+  const { accept, decline } = useAnswerRequest(sender);
+  return (
+    <View style={styles.answers}>
+      <Button
+        {...decline}
+        size="small"
+        variant="secondary"
+        label={t('requests.decline.action')}
+        style={styles.answer}
+      />
+      <Button
+        {...accept}
+        size="small"
+        icon={Check}
+        label={t('requests.accept')}
+        style={styles.answer}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  answers: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+  answer: { flexGrow: 1 },
+});

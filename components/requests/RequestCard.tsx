@@ -1,0 +1,46 @@
+import { router } from 'expo-router';
+import { StyleSheet, View } from 'react-native';
+import { Avatar } from '@/components/media/Avatar';
+import { QuotedPrompt } from '@/components/requests/QuotedPrompt';
+import { RequestAnswers } from '@/components/requests/RequestAnswers';
+import { SafetyButton } from '@/components/safety/SafetyButton';
+import { Card } from '@/components/ui/Card';
+import { ListRow } from '@/components/ui/ListRow';
+import { Text } from '@/components/ui/Text';
+import { space } from '@/constants/theme';
+import type { ReceivedRequest } from '@/hooks/requests/useRequests';
+import { t } from '@/i18n';
+
+interface RequestCardProps {
+  request: ReceivedRequest;
+  onReport: () => void;
+}
+
+export function RequestCard({ request: { sender, quote, text }, onReport }: RequestCardProps) {
+  const name = sender.firstName;
+  return (
+    <Card role="group" aria-label={t('requests.from', { name })} style={styles.card}>
+      <View style={styles.top}>
+        <ListRow
+          aria-label={t('member.openProfile', { name })}
+          leading={<Avatar photo={sender.photos[0]} />}
+          title={t('member.nameAndAge', { name, age: sender.age })}
+          subtitle={sender.job}
+          chevron={false}
+          onPress={() => router.push(`/member/${sender.id}`)}
+          style={styles.sender}
+        />
+        <SafetyButton member={sender} variant="plain" onReport={onReport} />
+      </View>
+      {quote && <QuotedPrompt quote={quote} />}
+      <Text selectable>{text}</Text>
+      <RequestAnswers sender={sender} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: space.md, marginBottom: space.md },
+  top: { flexDirection: 'row', alignItems: 'center', marginRight: -space.sm },
+  sender: { flex: 1, paddingVertical: 0 },
+});
