@@ -12,8 +12,6 @@ import { notify } from '../notifications/notify';
 import { requireChat } from './access';
 import { matches, messages } from './matches';
 
-const PREVIEW_LENGTH = 160;
-
 /** A photo has one recipient, and with that one chat whose end hides it. */
 async function addressPhoto(server: Server, transaction: Transaction, key: string, toId: string) {
   const ref = photos(server).doc(key);
@@ -34,7 +32,8 @@ export const send = operation({
       const { match, viewer, target } = await requireChat(server, transaction, matchId, caller.id);
       const ref = messages(server, matchId).doc(id);
       const [repeated] = await readAll(transaction, [ref]);
-      if (repeated) return repeated.fromId === caller.id ? { seq: repeated.seq } : refuse('malformed');
+      if (repeated)
+        return repeated.fromId === caller.id ? { seq: repeated.seq } : refuse('malformed');
       if (photo) await addressPhoto(server, transaction, photo.key, target.id);
 
       const { seq = 0, sentAt = 0 } = match.lastMessage ?? {};
@@ -58,7 +57,7 @@ export const send = operation({
         kind: 'message',
         title: viewer.firstName,
         body: t(photo ? 'chat.push.photo' : 'chat.push.message'),
-        preview: Array.from(text).slice(0, PREVIEW_LENGTH).join(''),
+        preview: text,
         path: `/chat/${matchId}`,
       });
       return { seq: message.seq };

@@ -17,10 +17,11 @@ export const devices = collection<Device>('devices');
 export const preferences = collection<Partial<Preferences>>('preferences');
 
 const NEWEST_DEVICES = 10;
+const PREVIEW_LENGTH = 160;
 
 export interface Notice extends Omit<PushEvent, 'id'> {
   toId: string;
-  /** Replaces the body for someone who has turned previews on. */
+  /** Its beginning replaces the body for someone who has turned previews on. */
   preview?: string;
   /** The member it tells of. It is dropped if by then the recipient may not see them there. */
   about?: { id: string; setting: Setting };
@@ -29,7 +30,7 @@ export interface Notice extends Omit<PushEvent, 'id'> {
 export const sendPush = defineJob<Notice & { id: string }>({
   kind: 'sendPush',
   maxAttempts: 3,
-  async run(server, { toId, preview, about, ...event }) {
+  async run(server, { toId, preview = '', about, ...event }) {
     const { push } = server.providers;
     if (!push) return;
     const registered = await devices(server)
@@ -44,7 +45,8 @@ export const sendPush = defineJob<Notice & { id: string }>({
     if (!wanted[event.kind]) return;
     if (about && (await readVisible(server, toId, [about.id], about.setting)).length === 0) return;
 
-    const body = wanted.previews && preview ? preview : event.body;
+    const excerpt = Array.from(preview).slice(0, PREVIEW_LENGTH).join('');
+    const body = wanted.previews && excerpt ? excerpt : event.body;
     await Promise.all(
       registered.docs.map(async (device) => {
         if ((await push.send(device.data().token, { ...event, body })) === 'gone')

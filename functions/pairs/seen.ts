@@ -40,3 +40,11 @@ export async function readRelations(
   const shards = await readAll(server.db, seenRefs(server, userId));
   return (id) => unpackRelation(shards[shardOf(id)]?.marks?.[id] ?? 0);
 }
+
+/** Everyone whom this member has blocked, or been blocked by. */
+export async function readBlockedIds(server: Server, userId: string): Promise<string[]> {
+  const shards = await readAll(server.db, seenRefs(server, userId));
+  return shards
+    .flatMap((shard) => Object.entries(shard?.marks ?? {}))
+    .flatMap(([id, mark]) => (unpackRelation(mark).blocked ? id : []));
+}
