@@ -6,7 +6,7 @@ import { readAll } from '../core/firestore';
 import { operation } from '../core/operation';
 import type { Server } from '../core/server';
 import { readers, type Mute } from './collections';
-import { KEY_LENGTH, muteKey, requireAnothersPost } from './reader';
+import { muteKey, requireAnothersPost } from './reader';
 
 function changeMutes(server: Server, userId: string, change: (mutes: Mute[]) => Mute[]) {
   const ref = readers(server).doc(userId);
@@ -34,7 +34,7 @@ export const mute = operation({
 
 export const unmute = operation({
   access: 'member',
-  input: z.object({ id: z.string().length(KEY_LENGTH) }),
+  input: z.object({ id: z.string().max(64) }),
   run: (server, { id }, caller) =>
     changeMutes(server, caller.id, (mutes) => mutes.filter((each) => each.id !== id)),
 });

@@ -10,7 +10,7 @@ import { listings } from '../members/collections';
 import { readRelations } from '../pairs/seen';
 import { posts, readers } from './collections';
 
-export const KEY_LENGTH = 16;
+const KEY_LENGTH = 16;
 
 export const blockKey = (server: Server, postId: string, userId: string) =>
   keyedHash(server, 'loungeBlock', `${postId}:${userId}`).slice(0, KEY_LENGTH);
