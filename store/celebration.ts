@@ -1,5 +1,6 @@
 import type { Card } from '@/domain/member/card';
 import { createAccountStore } from './accountStore';
+import { dropFromDeck } from './deck';
 
 export interface NewMatch {
   card: Card;
@@ -11,6 +12,7 @@ export const useCelebrations = createAccountStore<{ waiting: NewMatch[] }>({ wai
 
 /** Only for a match that the server has confirmed. */
 export function celebrateMatch(card: Card, matchId: string): void {
+  dropFromDeck(card.id);
   useCelebrations.setState(({ waiting }) => ({ waiting: [...waiting, { card, matchId }] }));
 }
 

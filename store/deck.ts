@@ -44,7 +44,7 @@ const launched = ({ leaving }: Deck, thrown: Throw) => ({
   returned: null,
 });
 
-export function startDeck(scope: string): void {
+export function startDeck(scope: string | null): void {
   useDeck.setState((deck) =>
     deck.scope === scope
       ? deck
@@ -58,11 +58,6 @@ export function addPage(deal: number, page: { cards: Card[]; more: boolean }): v
     const fresh = page.cards.filter(({ id }) => !deck.cards.some((held) => held.id === id));
     return { cards: [...deck.cards, ...fresh], deal: deal + 1, more: page.more };
   });
-}
-
-/** An empty deck asks the server again, for whoever has joined since. */
-export function lookForNewcomers(): void {
-  useDeck.setState((deck) => (deck.cards.length > 0 ? deck : { more: true }));
 }
 
 /** For a member who was answered or blocked somewhere else. */

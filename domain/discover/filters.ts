@@ -16,3 +16,15 @@ export function passesFilters(filters: Filters, { age, km }: { age: number; km: 
   const cappedAge = Math.min(age, AGE_RANGE.max);
   return cappedAge >= filters.ageMin && cappedAge <= filters.ageMax && km <= filters.maxKm;
 }
+
+const WIDER_BY_YEARS = 5;
+const LEAST_WIDENED_KM = 25;
+
+/** One step out in both age and distance, or null when neither can go farther. */
+export function widened(filters: Filters): Filters | null {
+  const ageMin = Math.max(AGE_RANGE.min, filters.ageMin - WIDER_BY_YEARS);
+  const ageMax = Math.min(AGE_RANGE.max, filters.ageMax + WIDER_BY_YEARS);
+  const maxKm = Math.min(KM_RANGE.max, Math.max(LEAST_WIDENED_KM, 2 * filters.maxKm));
+  const isSame = ageMin === filters.ageMin && ageMax === filters.ageMax && maxKm === filters.maxKm;
+  return isSame ? null : { ageMin, ageMax, maxKm };
+}

@@ -8,16 +8,16 @@ export const text = {
   likesLeft_zero: 'No likes left',
   likesLeft_one: '1 like left',
   likesLeft_other: '{{count}} likes left',
-  likesLeftShort: '{{count}} left',
+  liked: 'You liked {{name}}.',
   offline: 'You’re offline. Likes and passes need a connection.',
   nothingToRewind: 'Nothing to rewind yet. It takes back your swipes since you opened Akoma.',
   rewoundElsewhere: 'Your last swipe is undone. That member isn’t in Discover right now.',
   empty: {
     title: 'No new members nearby',
-    narrow: 'You’ve met everyone who fits your filters. There may be more just beyond them.',
+    narrow:
+      'You’ve met everyone who fits your filters. Try ages {{low}} to {{high}}, within {{distance}}.',
     widest: 'You’ve met everyone for now. New members appear here as the committee welcomes them.',
-    widenDistance: 'Widen to {{distance}}',
-    widenAges: 'Widen to ages {{low}} to {{high}}',
+    widen: 'Widen filters',
     lookAgain: 'Look again',
     editFilters: 'Edit filters',
   },
@@ -36,6 +36,25 @@ export const text = {
       'You’ll appear in Discover there instead of at home, and your card will say “Visiting” that city.',
     seenAs: 'Members see “Visiting {{city}}” on your card',
     goHome: 'Back to {{city}}',
+  },
+  ad: {
+    label: 'Ad from {{sponsor}}',
+    learnMore: 'Learn more',
+    deluxe: {
+      headline: 'See who already likes you',
+      body: 'Deluxe also brings unlimited likes, rewind and no ads.',
+      action: 'See Deluxe',
+    },
+    values: {
+      headline: 'Kindness, respect, integrity, growth',
+      body: 'Every member here has agreed to the same four things.',
+      action: 'Read our values',
+    },
+    vip: {
+      headline: 'Pull up a chair in the Gentry Lounge',
+      body: 'VIP adds the Lounge and incognito to all of Deluxe.',
+      action: 'See VIP',
+    },
   },
   match: { sayHello: 'Say hello', keepBrowsing: 'Keep browsing' },
 };

@@ -1,0 +1,26 @@
+import ExternalLink from 'lucide-react-native/icons/external-link';
+import Megaphone from 'lucide-react-native/icons/megaphone';
+import { Linking } from 'react-native';
+import { AdLayout } from '@/components/discover/AdLayout';
+import type { SponsorCard } from '@/domain/ads/ad';
+import { showError } from '@/hooks/server/useChange';
+import { t } from '@/i18n';
+
+export function SponsorFace({ ad, inert }: { ad: SponsorCard; inert?: boolean }) {
+  return (
+    <AdLayout
+      label={t('discover.ad.label', { sponsor: ad.sponsor })}
+      photo={ad.photo}
+      icon={Megaphone}
+      headline={ad.headline}
+      body={ad.body}
+      action={{
+        role: 'link',
+        icon: ExternalLink,
+        label: t('discover.ad.learnMore'),
+        onPress: () => Linking.openURL(ad.url).catch(showError),
+      }}
+      inert={inert}
+    />
+  );
+}

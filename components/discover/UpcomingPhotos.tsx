@@ -1,0 +1,30 @@
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Photo } from '@/components/media/Photo';
+import { useSponsor } from '@/hooks/discover/useSponsor';
+import { useDeck } from '@/store/deck';
+
+const PHOTOS_AHEAD = 10;
+
+const WaitingPhoto = memo(Photo);
+
+/**
+ * Loads the first photo of the coming cards, unseen. `Image.prefetch` would not do: it caches by URL
+ * instead of by key, and cannot renew a URL that has expired.
+ */
+export function UpcomingPhotos() {
+  const { cards, adsSeen } = useDeck();
+  const photos = [
+    ...cards.slice(0, PHOTOS_AHEAD).map((card) => card.photos[0]),
+    useSponsor(adsSeen)?.photo,
+  ];
+  return (
+    <View aria-hidden style={styles.unseen}>
+      {photos.map((photo) => photo && <WaitingPhoto key={photo.key} photo={photo} />)}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  unseen: { position: 'absolute', width: 1, height: 1, overflow: 'hidden', opacity: 0 },
+});
