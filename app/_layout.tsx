@@ -2,6 +2,7 @@ import { provider as ProviderOverlay } from '@provider/overlay/app';
 import { QueryClientProvider } from '@tanstack/react-query';
 import { usePathname } from 'expo-router';
 import { preventAutoHideAsync } from 'expo-splash-screen';
+import { PushListener } from '@/components/notifications/PushListener';
 import { AccountGate } from '@/components/shell/AccountGate';
 import { ConnectionBanner } from '@/components/shell/ConnectionBanner';
 import { GuardedStack } from '@/components/shell/GuardedStack';
@@ -26,6 +27,7 @@ export default function RootLayout() {
             <ConnectionBanner>
               <GuardedStack />
             </ConnectionBanner>
+            <PushListener />
             {ProviderOverlay && <ProviderOverlay />}
           </AccountGate>
         </AppFrame>

@@ -1,5 +1,6 @@
 import { onAuthStateChanged, signInWithCustomToken } from 'firebase/auth';
 import { useSession } from '@/store/session';
+import { dropAllFiles } from './accountFiles';
 import { handStorageTo, lastOwner } from './accountStorage';
 import { reportError } from './crashReports';
 import { auth } from './firebase';
@@ -16,6 +17,7 @@ async function switchTo(userId: string | null): Promise<void> {
   if (current) useSession.setState({ userId: null });
   stopKeepingCache?.();
   await erased;
+  if (current) await dropAllFiles().catch(reportError);
   queryClient.clear();
   stopKeepingCache = userId ? await keepCacheFor(userId) : undefined;
   useSession.setState({ userId });

@@ -1,1 +1,11 @@
-export { PlainStack as default } from '@/components/shell/PlainStack';
+import { MatchCelebration } from '@/components/discover/MatchCelebration';
+import { PlainStack } from '@/components/shell/PlainStack';
+
+export default function MemberLayout() {
+  return (
+    <>
+      <PlainStack />
+      <MatchCelebration />
+    </>
+  );
+}

@@ -5,7 +5,7 @@ import { makeStyles } from '@/hooks/ui/makeStyles';
 
 interface PhotoProps extends Pick<
   ImageProps,
-  'style' | 'contentFit' | 'contentPosition' | 'priority'
+  'style' | 'contentFit' | 'contentPosition' | 'priority' | 'cachePolicy'
 > {
   photo: PhotoRef;
   /** Without one, the photo is decoration to a screen reader. */
