@@ -1,11 +1,25 @@
 import * as z from 'zod';
 import { utcDate } from '@/domain/profile/age';
 import { OVERVIEW_SPANS, sumOf, type DayTotals } from '@/domain/review/totals';
+import { REPORT_REASONS } from '@/domain/safety/report';
 import { DAY } from '@/domain/time';
 import { readAll, readQuery } from '../core/firestore';
 import { operation } from '../core/operation';
+import type { Server } from '../core/server';
+import { reports } from '../safety/collections';
+import { countOf } from '../staff/count';
 import { pendingApplications } from './queue';
 import { reviewTotals } from './totals';
+
+function countOpenReports(server: Server) {
+  const open = reports(server).where('state', '==', 'open');
+  return Promise.all(
+    REPORT_REASONS.map(async (reason) => ({
+      reason,
+      count: await countOf(open.where('reason', '==', reason)),
+    })),
+  );
+}
 
 export const overview = operation({
   access: 'reviewer',
@@ -14,16 +28,18 @@ export const overview = operation({
     const dates = Array.from({ length: span }, (_, ago) =>
       utcDate(server.now() - ago * DAY),
     ).reverse();
-    const [stored, [oldest]] = await Promise.all([
+    const [stored, [oldest], openReports] = await Promise.all([
       readAll(
         server.db,
         dates.map((date) => reviewTotals(server).doc(date)),
       ),
       readQuery(pendingApplications(server).orderBy('submittedAt').limit(1)),
+      countOpenReports(server),
     ]);
     return {
       days: dates.map((date, index): DayTotals => ({ date, ...sumOf([stored[index] ?? {}]) })),
       oldestSubmittedAt: oldest?.submittedAt ?? null,
+      openReports,
     };
   },
 });

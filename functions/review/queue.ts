@@ -1,6 +1,8 @@
 import * as z from 'zod';
 import type { Application } from '@/domain/review/application';
+import { idSchema } from '@/domain/schemas';
 import { applications } from '../application/collections';
+import { readAll } from '../core/firestore';
 import { operation } from '../core/operation';
 import { cursorSchema, readPage } from '../core/paging';
 import type { Server } from '../core/server';
@@ -23,5 +25,15 @@ export const queue = operation({
     const oldestFirst = { by: 'submittedAt', direction: 'asc', after } as const;
     const { items, next } = await readPage(pendingApplications(server), oldestFirst);
     return { items: await Promise.all(items.map((item) => withPhotos(server, item))), next };
+  },
+});
+
+/** One application from anywhere in the queue, for a link to it. Null once it has left. */
+export const find = operation({
+  access: 'reviewer',
+  input: z.object({ id: idSchema }),
+  async run(server, { id }) {
+    const [application] = await readAll(server.db, [applications(server).doc(id)]);
+    return application?.decision === 'pending' ? withPhotos(server, application) : null;
   },
 });

@@ -2,10 +2,11 @@ import type { Query } from 'firebase-admin/firestore';
 import * as z from 'zod';
 import { hasAccess } from '@/domain/member/access';
 import type { Role } from '@/domain/member/user';
-import { LONGEST_COUNT, type Queue } from '@/domain/staff/queues';
+import type { Queue } from '@/domain/staff/queues';
 import { operation } from '../core/operation';
 import type { Server } from '../core/server';
 import { pendingApplications } from '../review/queue';
+import { countOf } from './count';
 
 const QUEUES: { name: Queue; access: Role; waiting(server: Server): Query<unknown> }[] = [
   { name: 'applications', access: 'reviewer', waiting: pendingApplications },
@@ -17,13 +18,7 @@ export const counts = operation({
   input: z.object({}),
   async run(server, _, caller): Promise<Partial<Record<Queue, number>>> {
     const lengths = QUEUES.filter(({ access }) => hasAccess(caller, access)).map(
-      async ({ name, waiting }) => {
-        const counted = await waiting(server)
-          .limit(LONGEST_COUNT + 1)
-          .count()
-          .get();
-        return [name, counted.data().count];
-      },
+      async ({ name, waiting }) => [name, await countOf(waiting(server))],
     );
     return Object.fromEntries(await Promise.all(lengths));
   },
