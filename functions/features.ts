@@ -14,6 +14,7 @@ import { moderation } from './moderation';
 import { notifications } from './notifications';
 import { places } from './places';
 import { profile } from './profile';
+import { reports } from './reports';
 import { requests } from './requests';
 import { review } from './review';
 import { safety } from './safety';
@@ -36,6 +37,7 @@ export const features = [
   notifications,
   places,
   profile,
+  reports,
   requests,
   review,
   safety,
@@ -59,6 +61,7 @@ export const operations = {
   ...notifications.operations,
   ...places.operations,
   ...profile.operations,
+  ...reports.operations,
   ...requests.operations,
   ...review.operations,
   ...safety.operations,

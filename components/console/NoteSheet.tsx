@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Chip } from '@/components/ui/Chip';
@@ -21,11 +21,14 @@ interface NoteSheetProps extends Pick<SheetProps, 'visible' | 'onClose' | 'title
   destructive?: boolean;
   /** The sheet closes when this resolves, and shows the refusal when it rejects. */
   onSend: (note: string) => Promise<unknown>;
+  /** Anything else to settle, above the note. */
+  children?: ReactNode;
 }
 
 /** Asks staff for the words that a person will read. */
 export function NoteSheet(props: NoteSheetProps) {
-  const { draftId, message, readyMade, confirmLabel, destructive, onSend, ...sheet } = props;
+  const { draftId, message, readyMade, confirmLabel, destructive, onSend, children, ...sheet } =
+    props;
   const note = useNoteDrafts((drafts) => drafts[draftId] ?? '');
   const [error, setError] = useState<string | null>(null);
   const [sending, setSending] = useState(false);
@@ -56,6 +59,7 @@ export function NoteSheet(props: NoteSheetProps) {
       footer={<Button label={confirmLabel} variant={variant} loading={sending} onPress={send} />}
     >
       <Text tone="muted">{message}</Text>
+      {children}
       <View role="group" aria-label={t('console.note.readyMade')} style={styles.chips}>
         {readyMade.map(({ label, text }) => (
           <Chip

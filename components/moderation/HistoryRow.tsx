@@ -28,6 +28,7 @@ const MARKS: Partial<Record<HistoryLine['event'], [LucideIcon, Tint]>> = {
   change_refused: [X, 'gold'],
   reported: [Flag, 'gold'],
   report_dismissed: [Flag, 'neutral'],
+  report_upheld: [Flag, 'danger'],
   member_warned: [TriangleAlert, 'gold'],
   member_removed: [UserX, 'danger'],
   photo_taken_down: [X, 'danger'],

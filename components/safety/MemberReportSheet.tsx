@@ -4,7 +4,7 @@ import { ListGroup } from '@/components/ui/ListGroup';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { EVIDENCE_MESSAGES } from '@/domain/safety/report';
 import type { ReportForm } from '@/domain/safety/schema';
-import { blockMember, type NamedMember } from '@/hooks/safety/block';
+import { changeBlock, type NamedMember } from '@/hooks/safety/block';
 import { useLingering } from '@/hooks/ui/useLingering';
 import { t } from '@/i18n';
 import { call } from '@/services/api';
@@ -26,7 +26,7 @@ export function MemberReportSheet(props: MemberReportSheetProps) {
   const send = async (report: ReportForm) => {
     await call('safety.report', { ...report, targetId: member.id });
     if (!blocks) return;
-    await blockMember(member.id);
+    await changeBlock('block', member.id);
     onBlocked?.();
   };
 

@@ -9,7 +9,6 @@ export type Outcome = (typeof OUTCOMES)[number];
 
 export const REPORT_TEXT_LIMIT = 1000;
 export const EVIDENCE_MESSAGES = 50;
-export const REPORTS_PER_DECISION = 20;
 
 export interface ReportedPost {
   id: string;

@@ -5,7 +5,7 @@ export type AuditAction =
   | `role_${'granted' | 'revoked'}`
   | `change_${'approved' | 'refused'}`
   | `member_${'warned' | 'removed'}`
-  | 'report_dismissed'
+  | `report_${'dismissed' | 'upheld'}`
   | 'photo_taken_down'
   | `ad_${'saved' | 'deleted'}`
   | `post_${'pinned' | 'unpinned' | 'locked' | 'unlocked' | 'taken_down'}`;

@@ -14,6 +14,8 @@ export interface Photo {
   recipientId: string | null;
   /** A report holds it, so it outlives its owner's wish to delete it. */
   evidence: boolean;
+  /** By the committee. No member may see it or use it again. */
+  takenDown?: true;
 }
 
 export const photos = collection<Photo>('photos');
@@ -42,7 +44,7 @@ export async function requireUploaded(
   );
   return Promise.all(
     found.map(async (photo) => {
-      const isTheirs = photo?.ownerId === ownerId && photo.purpose === purpose;
+      const isTheirs = photo?.ownerId === ownerId && photo.purpose === purpose && !photo.takenDown;
       return isTheirs && (await requireProvider(server, 'media').exists(photo.key))
         ? photo
         : refuse('photoMissing');

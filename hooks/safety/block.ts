@@ -8,28 +8,32 @@ import { call } from '@/services/api';
 import { dropFromDeck } from '@/store/deck';
 
 export type NamedMember = Pick<Card, 'id' | 'firstName'>;
+type Change = 'block' | 'unblock';
 
-export async function blockMember(memberId: string): Promise<void> {
-  await call('safety.block', { memberId });
+export async function changeBlock(change: Change, memberId: string): Promise<void> {
+  await call(`safety.${change}`, { memberId });
   dropFromDeck(memberId);
-  void refresh('members.cards', 'safety.blocked', 'safety.pastMatches');
+  void refresh('members.cards', 'likes.count', 'likes.list', 'safety.blocked');
 }
 
-/** Resolves to whether the member is now blocked. */
-export async function askToBlock({ id, firstName: name }: NamedMember): Promise<boolean> {
+/** Asks first, and resolves to whether it was done. */
+async function askTo(change: Change, { id, firstName: name }: NamedMember): Promise<boolean> {
   const sure = await confirm({
-    title: t('safety.block.title', { name }),
-    message: t('safety.block.message'),
-    confirmLabel: t('safety.block.action'),
-    destructive: true,
+    title: t(`safety.${change}.title`, { name }),
+    message: t(`safety.${change}.message`),
+    confirmLabel: t(`safety.${change}.action`),
+    destructive: change === 'block',
   });
   if (!sure) return false;
   try {
-    await blockMember(id);
-    toast(t('safety.block.done', { name }));
+    await changeBlock(change, id);
+    toast(t(`safety.${change}.done`, { name }));
     return true;
   } catch (error) {
     showError(error);
     return false;
   }
 }
+
+export const askToBlock = (member: NamedMember) => askTo('block', member);
+export const askToUnblock = (member: NamedMember) => askTo('unblock', member);

@@ -10,7 +10,7 @@ export type ItemOf<Name extends OperationName> =
 export function usePages<Name extends OperationName>(
   name: Name,
   input: InputOf<Name> & object,
-  { enabled = true } = {},
+  options: { enabled?: boolean; staleTime?: number } = {},
 ) {
   const query = useInfiniteQuery({
     queryKey: [name, input, 'pages'],
@@ -19,7 +19,7 @@ export function usePages<Name extends OperationName>(
     getNextPageParam: ({ next }) => next,
     select: ({ pages }) =>
       ({ ...pages[0], items: pages.flatMap(({ items }) => items) }) as ReplyOf<Name>,
-    enabled,
+    ...options,
   });
   const loadMore = () => {
     if (query.hasNextPage && !query.isFetching) void query.fetchNextPage();

@@ -17,6 +17,7 @@ export * as notifications from './notifications';
 export * as photos from './photos';
 export * as places from './places';
 export * as profile from './profile';
+export * as reports from './reports';
 export * as requests from './requests';
 export * as review from './review';
 export * as safety from './safety';

@@ -31,6 +31,7 @@ export const text = {
     change_refused: 'Profile change refused',
     reported: 'Reported',
     report_dismissed: 'Report dismissed',
+    report_upheld: 'Report upheld',
     member_warned: 'Warned',
     member_removed: 'Removed',
     photo_taken_down: 'Photo taken down',
@@ -83,7 +84,7 @@ export const text = {
     },
     takeDownPhoto: {
       title: 'A photo was taken down',
-      message: 'One of your photos is no longer on your profile. You can add another from Profile.',
+      message: 'A photo of yours is no longer shown to other members.',
     },
     takeDownPost: {
       title: 'A post was taken down',

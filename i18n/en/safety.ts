@@ -53,9 +53,8 @@ export const text = {
     title: 'Report a past match',
     intro:
       'However a match ends, its chat is sealed for {{days}} days. Neither of you can read it, but a report takes it to the committee.',
-    matched: 'Matched {{date}}',
-    left_one: 'Last day to report',
-    left_other: '{{count}} days left to report',
+    dates_one: 'Matched {{date}}\nLast day to report',
+    dates_other: 'Matched {{date}}\n{{count}} days left to report',
     none: 'No past matches',
     noneMessage: 'When a match ends, you can still report it here for {{days}} days.',
   },
