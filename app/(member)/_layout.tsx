@@ -1,3 +1,4 @@
+import { ChatUpkeep } from '@/components/chat/ChatUpkeep';
 import { MatchCelebration } from '@/components/discover/MatchCelebration';
 import { PlainStack } from '@/components/shell/PlainStack';
 
@@ -6,6 +7,7 @@ export default function MemberLayout() {
     <>
       <PlainStack />
       <MatchCelebration />
+      <ChatUpkeep />
     </>
   );
 }

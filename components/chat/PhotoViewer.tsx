@@ -23,7 +23,13 @@ export function PhotoViewer({ photo, onClose }: PhotoViewerProps) {
       <StatusBar style="light" />
       <View style={styles.fill}>
         <Zoomable>
-          <Photo photo={photo} label={t('chat.photo')} contentFit="contain" style={styles.fill} />
+          <Photo
+            photo={photo}
+            label={t('chat.photo')}
+            contentFit="contain"
+            cachePolicy="memory"
+            style={styles.fill}
+          />
         </Zoomable>
         <IconButton
           icon={X}

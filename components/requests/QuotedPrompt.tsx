@@ -1,18 +1,30 @@
-import { View } from 'react-native';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { Text } from '@/components/ui/Text';
-import { space } from '@/constants/theme';
+import { fonts, space } from '@/constants/theme';
 import type { PromptAnswer } from '@/domain/profile/profile';
 import { makeStyles } from '@/hooks/ui/makeStyles';
 import { t } from '@/i18n';
 
-export function QuotedPrompt({ quote }: { quote: PromptAnswer }) {
+interface QuotedPromptProps {
+  quote: PromptAnswer;
+  onPrimary?: boolean;
+  numberOfLines?: number;
+  style?: StyleProp<ViewStyle>;
+}
+
+/** The prompt that a message answers. */
+export function QuotedPrompt({ quote, onPrimary, numberOfLines, style }: QuotedPromptProps) {
   const styles = useStyles();
   return (
-    <View style={styles.quote}>
-      <Text variant="caption" tone="muted">
+    <View style={[styles.quote, onPrimary && styles.onPrimary, style]}>
+      <Text variant="small" tone={onPrimary ? 'onPrimary' : 'muted'}>
         {t(`member.prompts.${quote.q}`)}
       </Text>
-      <Text variant="heading" style={styles.answer}>
+      <Text
+        tone={onPrimary ? 'onPrimary' : 'default'}
+        numberOfLines={numberOfLines}
+        style={styles.answer}
+      >
         {quote.a}
       </Text>
     </View>
@@ -20,6 +32,7 @@ export function QuotedPrompt({ quote }: { quote: PromptAnswer }) {
 }
 
 const useStyles = makeStyles(({ colors }) => ({
-  quote: { gap: 2, paddingLeft: space.md, borderLeftWidth: 3, borderColor: colors.primary },
-  answer: { fontSize: 16, lineHeight: 22 },
+  quote: { paddingLeft: space.md, borderLeftWidth: 2, borderColor: colors.accent },
+  onPrimary: { borderColor: colors.onPrimary },
+  answer: { fontFamily: fonts.serif },
 }));

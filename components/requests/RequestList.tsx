@@ -12,18 +12,21 @@ import { QueryState } from '@/components/ui/QueryState';
 import { SkeletonRows } from '@/components/ui/SkeletonRows';
 import { space } from '@/constants/theme';
 import type { Card } from '@/domain/member/card';
+import { fold } from '@/domain/text';
 import { useRequests, type ReceivedRequest } from '@/hooks/requests/useRequests';
 import { t } from '@/i18n';
 
 const CURTAIN = 'curtain';
 type Row = ReceivedRequest | typeof CURTAIN;
 
-export function RequestList({ header }: { header?: ReactElement }) {
+export function RequestList({ header, search = '' }: { header?: ReactElement; search?: string }) {
   const { query, loadMore } = useRequests();
   const [revealed, setRevealed] = useState(false);
   // Held by the list, so that a sender who takes their request away cannot close the report.
   const [reported, setReported] = useState<Card | null>(null);
-  const { shown = [], hidden = [] } = query.data ?? {};
+  const named = (requests: ReceivedRequest[] = []) =>
+    requests.filter(({ sender }) => fold(sender.firstName).includes(fold(search)));
+  const [shown, hidden] = [named(query.data?.shown), named(query.data?.hidden)];
   const rows: Row[] = hidden.length > 0 ? [...shown, CURTAIN, ...(revealed ? hidden : [])] : shown;
 
   const renderItem = ({ item }: { item: Row }) =>
@@ -49,7 +52,10 @@ export function RequestList({ header }: { header?: ReactElement }) {
         renderItem={renderItem}
         onEndReached={loadMore}
         maintainVisibleContentPosition={{ disabled: true }}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.list}
         ListHeaderComponent={header}
+        ListHeaderComponentStyle={styles.header}
         ListEmptyComponent={
           <QueryState query={query} skeleton={<SkeletonRows count={3} />}>
             {() => <NoRequests />}
@@ -73,5 +79,7 @@ function NoRequests() {
 }
 
 const styles = StyleSheet.create({
+  list: { paddingHorizontal: space.lg },
+  header: { marginHorizontal: -space.lg, paddingBottom: space.sm },
   curtain: { marginBottom: space.md },
 });

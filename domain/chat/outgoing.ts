@@ -1,6 +1,9 @@
 import type { Message } from './records';
 
-/** A message that waits on its sender's device until it is seen in the chat. */
+/**
+ * A message that waits on its sender's device until it is seen in the chat. Every later release
+ * must read this stored form, so a new field has to be optional.
+ */
 export interface Outgoing extends Pick<Message, 'id' | 'text' | 'quote'> {
   matchId: string;
   /** Its key is null until it has been uploaded. */

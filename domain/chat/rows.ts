@@ -21,6 +21,7 @@ export interface Bubble extends Pick<Outgoing, 'id' | 'text' | 'quote' | 'photo'
 /** `seq` is that of the latest message at or above the row. */
 export type Row = { id: string; seq: number } & (
   | { kind: 'day'; at: number }
+  | { kind: 'typing' }
   | ({ kind: 'bubble'; startsGroup: boolean; endsGroup: boolean } & Bubble)
 );
 
@@ -89,7 +90,12 @@ export function rowsOf(
     };
     // Whether the earliest message at hand opens its day is unknown until the one before it loads.
     const opensDay = above ? !sameDay(above, bubble) : bubble.seq <= 1;
-    const day: Row = { kind: 'day', id: `before ${bubble.id}`, seq: above?.seq ?? 0, at: bubble.at };
+    const day: Row = {
+      kind: 'day',
+      id: `before ${bubble.id}`,
+      seq: above?.seq ?? 0,
+      at: bubble.at,
+    };
     return opensDay ? [day, row] : [row];
   });
 }

@@ -5,7 +5,11 @@ export const text = {
   beginning: 'This is the start of your chat with {{name}}.',
   messages: 'Messages with {{name}}',
   typing: '{{name}} is typing',
-  spoken: { mine: 'You: {{text}}', theirs: '{{name}}: {{text}}' },
+  spoken: {
+    mine: 'You: {{text}}',
+    theirs: '{{name}}: {{text}}',
+    quoting: '{{text}} (about “{{answer}}”)',
+  },
   days: { today: 'Today', yesterday: 'Yesterday' },
   dayAndTime: '{{day}} at {{time}}',
   receipt: {
@@ -15,6 +19,7 @@ export const text = {
     failed: 'Not sent. {{reason}}',
   },
   earlier: {
+    show: 'Show earlier messages',
     offline: 'Earlier messages will load when you’re online.',
     retry: 'Earlier messages didn’t load. Retry',
   },
@@ -22,16 +27,23 @@ export const text = {
   newMessages_other: '{{count, number}} new messages',
   toLatest: 'Go to the latest message',
   covered: { title: 'Tap to see this photo', message: 'It came before you had written.' },
-  actions: { copy: 'Copy', copied: 'Copied', retry: 'Try again', remove: 'Delete' },
+  actions: {
+    copy: 'Copy',
+    copied: 'Copied',
+    retry: 'Try again',
+    remove: 'Delete',
+    removeQuestion: 'Delete this unsent message?',
+  },
   composer: {
     label: 'Message {{name}}',
     shortLabel: 'Message',
     send: 'Send',
-    addPhoto: 'Add a photo',
+    noRoom: 'This device has no room for that photo. Free some space and try again.',
     photoReady: 'Photo ready to send',
     removePhoto: 'Remove the photo',
     removeQuote: 'Remove the quote',
   },
+  viewProfile: 'View profile',
   blank: 'Write a message first.',
   unmatch: {
     action: 'Unmatch',
@@ -88,5 +100,7 @@ export const text = {
 };
 
 export const errors = {
+  photoLeftDevice: 'The photo is no longer on this device.',
+  photoNotUploaded: 'The photo didn’t upload.',
   photoAlreadySent: 'That photo has already been sent. Please add it again.',
 };

@@ -1,6 +1,5 @@
 export const text = {
   search: 'Search by name',
-  closeSearch: 'Close search',
   newMatches: 'New matches',
   newMatch: '{{name}}, new match',
   tabs: { messages: 'Messages', requests_zero: 'Requests', requests: 'Requests · {{count}}' },

@@ -6,11 +6,13 @@ import Heart from 'lucide-react-native/icons/heart';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import User from 'lucide-react-native/icons/user-round';
 import { TabBar } from '@/components/ui/TabBar';
+import { useMatchesBadge } from '@/hooks/matches/useMatchesBadge';
 import { t } from '@/i18n';
 
-function tab(title: string, Glyph: LucideIcon) {
+function tab(title: string, Glyph: LucideIcon, tabBarBadge?: number) {
   return {
     title,
+    tabBarBadge,
     tabBarIcon: ({ color, size }: { color: string; size: number }) => (
       <Glyph color={color} size={size} />
     ),
@@ -18,6 +20,7 @@ function tab(title: string, Glyph: LucideIcon) {
 }
 
 export default function TabsLayout() {
+  const waiting = useMatchesBadge();
   return (
     <Tabs
       backBehavior="history"
@@ -26,7 +29,7 @@ export default function TabsLayout() {
     >
       <Tabs.Screen name="discover" options={tab(t('common.tabs.discover'), Compass)} />
       <Tabs.Screen name="likes" options={tab(t('common.tabs.likes'), Heart)} />
-      <Tabs.Screen name="matches" options={tab(t('common.tabs.matches'), MessageCircle)} />
+      <Tabs.Screen name="matches" options={tab(t('common.tabs.matches'), MessageCircle, waiting)} />
       <Tabs.Screen name="lounge" options={tab(t('common.tabs.lounge'), Crown)} />
       <Tabs.Screen name="profile" options={tab(t('common.tabs.profile'), User)} />
     </Tabs>
