@@ -1,5 +1,6 @@
 import { ChatUpkeep } from '@/components/chat/ChatUpkeep';
 import { MatchCelebration } from '@/components/discover/MatchCelebration';
+import { CommitteeNotices } from '@/components/moderation/CommitteeNotices';
 import { PlainStack } from '@/components/shell/PlainStack';
 
 export default function MemberLayout() {
@@ -7,6 +8,7 @@ export default function MemberLayout() {
     <>
       <PlainStack />
       <MatchCelebration />
+      <CommitteeNotices />
       <ChatUpkeep />
     </>
   );

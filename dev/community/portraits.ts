@@ -8,15 +8,14 @@ export const picturesOf = (face: string) => ['a', 'b', 'c'].map((pose) => `${fac
 
 export const portraitPath = (picture: string) => resolve(`dev/community/portraits/${picture}.webp`);
 
-export async function uploadPortrait(
-  { url, headers }: UploadTarget,
-  picture: string,
-  blurred = false,
-) {
-  const jpeg = await sharp(portraitPath(picture))
+export async function uploadPicture({ url, headers }: UploadTarget, file: string, blurred = false) {
+  const jpeg = await sharp(file)
     .blur(blurred && 40)
     .jpeg({ quality: 85 })
     .toBuffer();
   const response = await fetch(url, { method: 'PUT', headers, body: new Uint8Array(jpeg) });
   if (!response.ok) throw new Error(await response.text());
 }
+
+export const uploadPortrait = (target: UploadTarget, picture: string, blurred?: boolean) =>
+  uploadPicture(target, portraitPath(picture), blurred);

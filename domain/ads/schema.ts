@@ -4,10 +4,20 @@ import { t } from '@/i18n';
 import { idSchema, lineSchema } from '../schemas';
 import { AD_LIMITS } from './ad';
 
-const DATE_SPELLINGS = ['YYYY M D', 'M D YYYY', 'M D YY', 'MMM D YYYY', 'MMMM D YYYY'];
+const DATE_SPELLINGS = [
+  'YYYY M D',
+  'M D YYYY',
+  'M D YY',
+  'MMM D YYYY',
+  'MMMM D YYYY',
+  'D MMM YYYY',
+  'D MMMM YYYY',
+];
 
 function readDate(typed: string): string | null {
-  const parts = typed.split(/[\s,./-]+/).map((part) => part.replace(/^0(?=\d$)/, ''));
+  const parts = typed
+    .split(/[\s,./-]+/)
+    .map((part) => part.replace(/^0?(\d\d?)(st|nd|rd|th)?$/i, '$1'));
   const date = moment.utc(parts.join(' '), DATE_SPELLINGS, true);
   return date.isValid() ? date.format('YYYY-MM-DD') : null;
 }

@@ -1,28 +1,37 @@
-import type { Role } from '@/domain/member/user';
+import type { Role, User } from '@/domain/member/user';
 import { phoneSchema } from '@/domain/signIn/schema';
+import { t } from '@/i18n';
 import { requireValid } from '../core/operation';
 import type { Server } from '../core/server';
 import { changeMember } from '../members/save';
 import { accountFor } from '../signIn/accounts';
 import { audit } from './audit';
 
-/**
- * Gives a role, or takes it with null, and returns the account's id. No operation leads here: it
- * needs the project's admin credentials. Staff need not have applied, or even signed in.
- */
-export async function setRole(
-  server: Server,
-  grant: { phone: string; role: Role | null; name?: string },
-): Promise<string> {
-  const { role, name } = grant;
-  const id = await accountFor(server, { phone: requireValid(phoneSchema, grant.phone) });
-  await changeMember(server, id, ({ user }, transaction) => {
-    audit(server, transaction, null, {
-      action: role ? 'role_granted' : 'role_revoked',
-      targetId: id,
-      note: role ?? user.role,
-    });
-    return { user: { ...user, role, staffName: name ?? user.staffName } };
+interface Grant {
+  /** Null takes the role away. */
+  role: Role | null;
+  name?: string;
+}
+
+/** No operation leads here: it needs the project's admin credentials. */
+export async function changeRole(server: Server, id: string, { role, name }: Grant): Promise<User> {
+  const changed = await changeMember(server, id, ({ user, profile }, transaction) => {
+    const named = role ?? user.role;
+    if (named && role !== user.role) {
+      audit(server, transaction, null, {
+        action: role ? 'role_granted' : 'role_revoked',
+        targetId: id,
+        note: t(`console.roles.${named}`),
+      });
+    }
+    const staffName = name || user.staffName || profile?.firstName || null;
+    return { user: { ...user, role, staffName } };
   });
-  return id;
+  return changed.user;
+}
+
+/** The same by phone number, making the account if its owner has never signed in. */
+export async function setRole(server: Server, grant: Grant & { phone: string }): Promise<User> {
+  const id = await accountFor(server, { phone: requireValid(phoneSchema, grant.phone) });
+  return changeRole(server, id, grant);
 }

@@ -11,6 +11,7 @@ export const text = {
     overview: 'Overview',
     audit: 'Audit log',
   },
+  roles: { reviewer: 'Reviewer', moderator: 'Moderator' },
   withCount: '{{label}}, {{figure}} waiting',
   leave: 'Back to Akoma',
   settings: 'Settings',
