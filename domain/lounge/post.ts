@@ -12,7 +12,7 @@ export const TOPICS = [
 ] as const;
 export type Topic = (typeof TOPICS)[number];
 
-export const POST_LIMITS = { title: 100, body: 2000, note: 500 };
+export const POST_LIMITS = { title: 100, body: 2000 };
 
 /** A thread's opening post, or a reply, which has a `parentId` and no title. */
 interface Post {

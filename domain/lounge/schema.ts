@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import { t } from '@/i18n';
+import { NOTE_LIMIT } from '../review/application';
 import { idSchema, lineSchema, paragraphsSchema } from '../schemas';
 import { POST_LIMITS, TOPICS } from './post';
 
@@ -15,5 +16,5 @@ export const editSchema = z.object({ postId: idSchema, title: title.optional(), 
 
 export const takeDownSchema = z.object({
   postId: idSchema,
-  note: paragraphsSchema({ max: POST_LIMITS.note, tooShort: t('lounge.staff.noNote') }),
+  note: paragraphsSchema({ max: NOTE_LIMIT, tooShort: t('lounge.staff.noNote') }),
 });

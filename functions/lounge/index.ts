@@ -4,6 +4,7 @@ import { deletePost } from './erase';
 import { appreciate, follow } from './marks';
 import { listMutes, mute, unmute } from './mutes';
 import { listThreads, openThread } from './read';
+import { report } from './report';
 import { oversee, setFlag, takeDown } from './staff';
 import { withdrawFromLounge } from './withdraw';
 import { edit, reply, startThread } from './write';
@@ -18,6 +19,7 @@ export const lounge = feature({
     'lounge.delete': deletePost,
     'lounge.appreciate': appreciate,
     'lounge.follow': follow,
+    'lounge.report': report,
     'lounge.mute': mute,
     'lounge.unmute': unmute,
     'lounge.mutes': listMutes,

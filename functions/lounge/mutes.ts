@@ -22,7 +22,7 @@ export const mute = operation({
   input: z.object({ postId: idSchema }),
   hourlyLimit: 120,
   async run(server, { postId }, caller) {
-    const { post } = await requireAnothersPost(server, caller.id, postId);
+    const post = await requireAnothersPost(server, caller.id, postId);
     const id = muteKey(server, post, caller.id);
     await changeMutes(server, caller.id, (mutes) => {
       if (mutes.some((each) => each.id === id)) return mutes;

@@ -75,5 +75,5 @@ export async function requireThread(server: Server, userId: string, threadId: st
 export async function requireAnothersPost(server: Server, userId: string, postId: string) {
   const [post] = await readAll(server.db, [posts(server).doc(postId)]);
   if (!post?.authorId || post.authorId === userId) refuse('postUnavailable');
-  return { post, authorId: post.authorId };
+  return post;
 }

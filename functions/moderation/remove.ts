@@ -7,6 +7,7 @@ import { removalSchema } from '@/domain/moderation/schema';
 import { t } from '@/i18n';
 import { operation } from '../core/operation';
 import type { Server } from '../core/server';
+import { withdrawFromLounge } from '../lounge/withdraw';
 import { readMember, saveMember } from '../members/save';
 import { notify } from '../notifications/notify';
 import { partWays } from '../pairs/partWays';
@@ -30,6 +31,7 @@ export async function removeMember(
   recordHistory(server, transaction, user, 'removed');
   audit(server, transaction, staff, { action: 'member_removed', targetId: user.id, note });
   partWays.enqueue(server, transaction, { userId: user.id });
+  withdrawFromLounge.enqueue(server, transaction, { userId: user.id });
   notify(server, transaction, {
     toId: user.id,
     kind: 'account',

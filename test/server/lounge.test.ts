@@ -5,10 +5,9 @@ import { DAY, HOUR, MINUTE } from '@/domain/time';
 import { readQuery } from '@/functions/core/firestore';
 import { runDueJobs } from '@/functions/jobs/runner';
 import { posts } from '@/functions/lounge/collections';
-import { withdrawFromLounge } from '@/functions/lounge/withdraw';
-import { changeMember } from '@/functions/members/save';
 import { preferences } from '@/functions/notifications/notify';
 import { changePair } from '@/functions/pairs/change';
+import { reports } from '@/functions/safety/collections';
 import { auditLog } from '@/functions/staff/audit';
 import { replyTo, startThread } from '../support/lounge';
 import { metered } from '../support/meter';
@@ -190,6 +189,19 @@ test('a mute hides an author’s nameless posts, but none that ever bore their n
   expect(await titlesOf(xav)).toHaveLength(3);
 });
 
+test('a report keeps the post as it was, and blocks nobody', async () => {
+  const { server, ada, xav } = await lounge();
+  await ada.call('incognito.set', { on: true });
+  const postId = await startThread(ada, 'Unkind');
+  const report = { id: randomUUID(), postId, reason: 'harassment' };
+  expect(await xav.call('lounge.report', report)).toBeUndefined();
+  await ada.call('lounge.delete', { postId });
+  expect(await readQuery(reports(server))).toMatchObject([
+    { targetId: ada.id, evidence: { post: { id: postId, title: 'Unkind', nameless: true } } },
+  ]);
+  expect((await xav.call('safety.blocked', {})).items).toEqual([]);
+});
+
 test('a follower’s push has no text without previews, no nameless author, and ends with VIP', async () => {
   const { server, ada, xav, grantPlan } = await lounge();
   const postId = await startThread(ada, 'Money');
@@ -216,7 +228,7 @@ test('a follower’s push has no text without previews, no nameless author, and 
 });
 
 test('a removed member’s posts go at once, and others’ replies to them stay readable', async () => {
-  const { server, ada, xav, wait } = await lounge();
+  const { server, ada, xav, wait, createStaff } = await lounge();
   await startThread(ada, 'Unanswered');
   const his = await startThread(xav, 'His');
   await replyTo(ada, his, 'Her reply');
@@ -226,12 +238,12 @@ test('a removed member’s posts go at once, and others’ replies to them stay 
   const hers = await startThread(ada, 'Answered');
   await replyTo(xav, hers, 'His reply');
 
-  await changeMember(server, ada.id, ({ user }) => ({ user: { ...user, status: 'removed' } }));
+  await (await createStaff()).call('moderation.remove', { userId: ada.id, note: 'Unkind.' });
   const left = { thread: { author: 'gone', title: '', body: '' }, items: [{ body: 'His reply' }] };
   expect(await titlesOf(xav)).toEqual(['', 'His']);
   expect(await open(xav, hers)).toMatchObject(left);
 
-  await withdrawFromLounge.run(server, { userId: ada.id });
+  await runDueJobs(server);
   expect(await open(xav, hers)).toMatchObject(left);
   expect(await open(xav, his)).toMatchObject({
     thread: { replyCount: 0, appreciations: 0 },
