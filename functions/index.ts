@@ -8,13 +8,14 @@ import { initializeApp } from 'firebase-admin/app';
 import { getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
 import { onDocumentCreated } from 'firebase-functions/firestore';
-import { onCall } from 'firebase-functions/https';
+import { onCall, onRequest } from 'firebase-functions/https';
 import * as logger from 'firebase-functions/logger';
 import { defineSecret } from 'firebase-functions/params';
 import { onSchedule } from 'firebase-functions/scheduler';
 import * as z from 'zod';
 import type { Answer } from '@/domain/envelope';
 import { Refusal } from '@/domain/errors';
+import { receiveStoreEvent } from './billing/events';
 import { requireValid } from './core/operation';
 import type { Server } from './core/server';
 import * as runner from './jobs/runner';
@@ -52,6 +53,11 @@ export const api = onCall<unknown, Promise<Answer>>(options, async ({ auth, data
     const { code, details } = error instanceof Refusal ? error : new Refusal('internal');
     return { now: Date.now(), refusal: { code, details } };
   }
+});
+
+export const storeEvents = onRequest(options, async ({ rawBody, headers }, response) => {
+  const body = rawBody?.toString() ?? '';
+  response.sendStatus(await receiveStoreEvent(connect(), { body, headers }));
 });
 
 export const runJob = onDocumentCreated(

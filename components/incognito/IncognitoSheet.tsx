@@ -1,6 +1,7 @@
 import Crown from 'lucide-react-native/icons/crown';
 import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
+import { PlanWarning } from '@/components/billing/PlanWarning';
 import { Button } from '@/components/ui/Button';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
@@ -29,6 +30,7 @@ export function IncognitoSheet({ visible, onClose }: Pick<SheetProps, 'visible' 
       title={t('incognito.sheet.title')}
       footer={<Button variant="secondary" label={t('incognito.sheet.turnOff')} onPress={turnOff} />}
     >
+      <PlanWarning />
       <ListGroup>
         {POINTS.map(([point, icon]) => (
           <ListRow

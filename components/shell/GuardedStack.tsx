@@ -1,9 +1,12 @@
 import { Stack } from 'expo-router';
+import { lazy, Suspense } from 'react';
 import { STACK_OPTIONS } from '@/components/shell/PlainStack';
 import { hasAccess, type Access } from '@/domain/member/access';
 import { isClosed } from '@/domain/member/status';
 import { useVisitor } from '@/hooks/session/useMe';
 import { useTimeZoneSync } from '@/hooks/session/useTimeZoneSync';
+
+const PlanWatcher = lazy(() => import('@/components/billing/PlanWatcher'));
 
 /** Who may open which part of the app. Anyone else falls to the index, which sends them home. */
 export function GuardedStack() {
@@ -13,26 +16,30 @@ export function GuardedStack() {
   useTimeZoneSync();
 
   return (
-    <Stack screenOptions={STACK_OPTIONS}>
-      <Stack.Screen name="index" />
-      <Stack.Protected guard={!me}>
-        <Stack.Screen name="(auth)" />
-      </Stack.Protected>
-      <Stack.Protected guard={may('applicant')}>
-        <Stack.Screen name="(applicant)" />
-      </Stack.Protected>
-      <Stack.Protected guard={may('member')}>
-        <Stack.Screen name="(member)" />
-      </Stack.Protected>
-      <Stack.Protected guard={closed}>
-        <Stack.Screen name="closed" />
-      </Stack.Protected>
-      <Stack.Protected guard={may('signedIn') && !closed}>
-        <Stack.Screen name="settings" />
-      </Stack.Protected>
-      <Stack.Protected guard={may('moderator')}>
-        <Stack.Screen name="console" />
-      </Stack.Protected>
-    </Stack>
+    <>
+      <Stack screenOptions={STACK_OPTIONS}>
+        <Stack.Screen name="index" />
+        <Stack.Protected guard={!me}>
+          <Stack.Screen name="(auth)" />
+        </Stack.Protected>
+        <Stack.Protected guard={may('applicant')}>
+          <Stack.Screen name="(applicant)" />
+        </Stack.Protected>
+        <Stack.Protected guard={may('member')}>
+          <Stack.Screen name="(member)" />
+          <Stack.Screen name="paywall" options={{ animation: 'slide_from_bottom' }} />
+        </Stack.Protected>
+        <Stack.Protected guard={closed}>
+          <Stack.Screen name="closed" />
+        </Stack.Protected>
+        <Stack.Protected guard={may('signedIn') && !closed}>
+          <Stack.Screen name="settings" />
+        </Stack.Protected>
+        <Stack.Protected guard={may('moderator')}>
+          <Stack.Screen name="console" />
+        </Stack.Protected>
+      </Stack>
+      <Suspense>{may('member') && <PlanWatcher />}</Suspense>
+    </>
   );
 }

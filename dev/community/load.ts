@@ -5,6 +5,7 @@ import { sweep } from '@/functions/jobs/runner';
 
 import { fillWaitlist } from './steps/applicants';
 import { admitMembers } from './steps/members';
+import { buyPlans } from './steps/plans';
 import { appointStaff } from './steps/staff';
 import { makeSwipes } from './steps/swipes';
 
@@ -15,6 +16,7 @@ const STEPS: (() => Promise<void>)[] = [
   admitMembers,
   fillWaitlist,
   // What they have done.
+  buyPlans,
   makeSwipes,
 ];
 

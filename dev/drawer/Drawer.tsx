@@ -6,10 +6,11 @@ import type { SectionProps } from './Section';
 import { Inbox } from './sections/Inbox';
 import { Logins } from './sections/Logins';
 import { Shortcuts } from './sections/Shortcuts';
+import { Store } from './sections/Store';
 import { TestPushes } from './sections/TestPushes';
 
 /** A section that has nothing to offer the signed-in person draws nothing. */
-const SECTIONS: ComponentType<SectionProps>[] = [Inbox, Shortcuts, Logins, TestPushes];
+const SECTIONS: ComponentType<SectionProps>[] = [Inbox, Shortcuts, Store, Logins, TestPushes];
 
 export function Drawer({ close }: SectionProps) {
   return (

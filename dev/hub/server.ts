@@ -3,6 +3,7 @@ import { getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
 
 import { provider as apple } from '@/dev/apple/server';
+import { provider as billing } from '@/dev/billing/server';
 import { env } from '@/dev/guard';
 import { provider as media } from '@/dev/media/disk/server';
 import { provider as push } from '@/dev/push/server';
@@ -17,7 +18,7 @@ const app = initializeApp({ projectId: env('GCLOUD_PROJECT') }, 'local');
 export const localServer: Server = {
   db: getFirestore(app),
   auth: getAuth(app),
-  providers: { apple, media, push, sms },
+  providers: { apple, billing, media, push, sms },
   secret: env('AKOMA_SECRET'),
   bundleId: settings.bundleId,
   now: Date.now,

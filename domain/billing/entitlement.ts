@@ -14,6 +14,10 @@ export interface Entitlement {
   nextProductId?: string;
   /** Present while the store is trying to collect a payment that failed. */
   paymentFailed?: true;
+  /** When the period that was last paid for began. */
+  periodStartedAt?: number;
+  /** When to tell the member that their tier is about to end. Gone once they are told. */
+  warnAt?: number;
 }
 
 type Held = Pick<Entitlement, 'tier' | 'expiresAt'> | null;

@@ -3,7 +3,7 @@ export type PurchaseState = 'pending' | 'active' | 'grace' | 'retrying' | 'expir
 
 /** All that the store says of one purchase at one moment, in a receipt or an event. */
 export interface Purchase {
-  /** Renewals keep it. Subscribing again, or starting another plan, makes a new one. */
+  /** Renewals keep it, even into another plan. Upgrading or subscribing again makes a new one. */
   id: string;
   /** Shared by the purchases that replace one another: Apple's original transaction id, or Google's first token. */
   subscriptionId: string;
@@ -30,13 +30,27 @@ export interface PurchaseRecord {
   purchase: Purchase;
   /** Null until somebody claims it, and again once it is forfeited. */
   userId: string | null;
-  forfeited: boolean;
-  /** When to tell the owner that it is about to end. */
-  warnAt: number | null;
+  forfeitedAt: number | null;
 }
 
 export function accessEndsAt({ state, expiresAt, signedAt }: Purchase): number {
   return state === 'active' || state === 'grace' ? expiresAt : Math.min(expiresAt, signedAt);
+}
+
+/** Whether it gives access, or the store is still trying to charge for it. */
+export function isRunning(purchase: Purchase, now: number): boolean {
+  const { state, renewsAs } = purchase;
+  if (state === 'retrying') return renewsAs !== null;
+  return state !== 'pending' && now < accessEndsAt(purchase);
+}
+
+export function replaces(later: Purchase, earlier: Purchase): boolean {
+  return (
+    later.state !== 'pending' &&
+    later.id !== earlier.id &&
+    later.subscriptionId === earlier.subscriptionId &&
+    later.purchasedAt > earlier.purchasedAt
+  );
 }
 
 /** Events come late, twice and out of order, so only the store's own times decide. */

@@ -25,6 +25,8 @@ export interface User {
   /** The tier as last saved. Decisions use `tierAt`, which also sees a lapse. */
   tier: Tier;
   incognito: boolean;
+  /** When the end of VIP turned incognito off, and whether the member has seen that it did. */
+  incognitoLapse: { at: number; seen: boolean } | null;
   role: Role | null;
   /** How other staff see this person in the console. */
   staffName: string | null;
@@ -59,6 +61,7 @@ export function newUser(account: Pick<User, 'id' | 'phone' | 'identityKey'>, now
     status: 'draft',
     tier: 'free',
     incognito: false,
+    incognitoLapse: null,
     role: null,
     staffName: null,
     timeZone: 'UTC',

@@ -1,6 +1,10 @@
 import * as z from 'zod';
+import { settleIncognito } from '@/domain/incognito/lapse';
 import { feature } from '../core/feature';
+import { pagesOf } from '../core/firestore';
 import { operation } from '../core/operation';
+import type { Server } from '../core/server';
+import { listings } from '../members/collections';
 import { changeMember } from '../members/save';
 
 const set = operation({
@@ -8,8 +12,37 @@ const set = operation({
   input: z.object({ on: z.boolean() }),
   hourlyLimit: 120,
   async run(server, { on }, caller) {
-    await changeMember(server, caller.id, ({ user }) => ({ user: { ...user, incognito: on } }));
+    await changeMember(server, caller.id, ({ user }) => ({
+      user: { ...user, incognito: on, incognitoLapse: null },
+    }));
   },
 });
 
-export const incognito = feature({ operations: { 'incognito.set': set } });
+const acknowledgeLapse = operation({
+  access: 'member',
+  input: z.object({}),
+  async run(server, _input, caller) {
+    await changeMember(server, caller.id, (member) => {
+      // An open app sees a lapse before the sweep does.
+      const user = settleIncognito(member, member, server.now());
+      const incognitoLapse = user.incognitoLapse && { ...user.incognitoLapse, seen: true };
+      return incognitoLapse ? { user: { ...user, incognitoLapse } } : {};
+    });
+  },
+});
+
+/** A listing stops hiding by the clock. Saving the member turns the switch off too, and tells them. */
+async function settleLapses(server: Server): Promise<void> {
+  const lapsed = listings(server)
+    .where('incognitoUntil', '>', 0)
+    .where('incognitoUntil', '<=', server.now())
+    .orderBy('incognitoUntil');
+  for await (const page of pagesOf(lapsed)) {
+    for (const { id } of page) await changeMember(server, id, () => ({}));
+  }
+}
+
+export const incognito = feature({
+  operations: { 'incognito.set': set, 'incognito.acknowledgeLapse': acknowledgeLapse },
+  tidy: [settleLapses],
+});

@@ -7,6 +7,7 @@ import { searchKeysOf } from '@/domain/moderation/search';
 import { readAll, writeChange } from '../core/firestore';
 import type { Server } from '../core/server';
 import { placeInRosters } from '../discover/rosters';
+import { followPlan } from '../incognito/lapse';
 import { entitlements, listings, profiles, users } from './collections';
 
 export async function readMember(
@@ -32,7 +33,8 @@ export async function saveMember(
   before: Member,
   changed: Member,
 ): Promise<Member> {
-  const after = endLapsedVisit(before, changed, server.now());
+  const settled = followPlan(server, transaction, before, changed);
+  const after = endLapsedVisit(before, settled, server.now());
   const { id } = after.user;
   const [listedBefore, listed] = [listingOf(before), listingOf(after)];
   const rosterIds = await placeInRosters(

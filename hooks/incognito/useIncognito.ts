@@ -2,7 +2,6 @@ import { openPaywall } from '@/hooks/billing/openPaywall';
 import { useChange } from '@/hooks/server/useChange';
 import { useMe } from '@/hooks/session/useMe';
 
-/** `on` is what the server holds, never a guess: nobody should believe they are hidden before they are. */
 export function useIncognito() {
   const { user, tier } = useMe();
   const { mutate } = useChange('incognito.set');
@@ -12,5 +11,11 @@ export function useIncognito() {
     if (isVip || (await openPaywall('incognito'))) mutate({ on });
   }
 
-  return { on: user.incognito && isVip, setOn };
+  return {
+    /** What the server holds, never a guess: nobody should believe they are hidden before they are. */
+    on: user.incognito && isVip,
+    /** It ended with the plan, and the member has yet to say that they know. */
+    lapsed: user.incognito ? !isVip : user.incognitoLapse?.seen === false,
+    setOn,
+  };
 }

@@ -13,6 +13,7 @@ export const text = {
   manageInStore: 'Manage in the store',
   outlook: {
     free: 'More comes with Deluxe and VIP',
+    ended: '{{tier}} ended on {{date}}',
     renews: 'Renews {{date}}',
     ends: 'Ends {{date}}',
     switches: 'Changes to {{plan}} on {{date}}',
@@ -33,10 +34,10 @@ export const text = {
     lounge: { title: 'Step into the Lounge', subtitle: WITH_VIP },
     upgrade: { title: 'Choose your plan', subtitle: 'Chat with matches is always free.' },
   },
-  allowanceReturns: 'You get {{count}} more {{when}}.',
+  allowanceReturns: 'You get {{count}} more at {{time}}, {{wait}}.',
+  midnight: 'midnight',
   comparison: {
     label: 'What each plan gives',
-    feature: 'Feature',
     likes: 'Likes a day',
     directMessages: 'Direct messages',
     likesYou: 'See who likes you',
@@ -45,13 +46,15 @@ export const text = {
     incognito: 'Incognito',
     lounge: 'Gentry Lounge',
     noLimit: 'No limit',
-    included: 'Included',
-    notIncluded: 'Not included',
+    included: 'In {{tier}}',
+    notIncluded: 'Not in {{tier}}',
   },
   paywall: {
     tier: 'Plan',
     period: 'Billing period',
     perMonth: '{{price}} a month',
+    saving: 'Save {{percent}}%',
+    fallsShort: 'Incognito and the Gentry Lounge come only with VIP.',
     yourPlan: 'Your plan',
     buy: {
       join: 'Join {{tier}} for {{price}}',
@@ -73,21 +76,11 @@ export const text = {
     granted: 'Welcome to {{tier}}.',
     switched: 'Your plan changes at its next renewal.',
     restored: 'Your {{tier}} plan is restored.',
-    cancelled: 'You canceled the purchase. Nothing was charged.',
-    refused:
-      'The store declined the payment. Nothing was charged. Check your payment method and try again.',
-    pending:
-      'Your payment is waiting for approval. Your plan starts as soon as the store confirms it.',
-    unconfirmed:
-      'Your payment went through, but we couldn’t start your plan yet. It starts when Akoma next connects. You won’t be charged twice.',
   },
   subscription: {
     title: 'Subscription',
-    price: 'Price',
-    priceEvery: '{{price}} {{every}}',
-    lastPlan: 'Your {{tier}} plan ended on {{date}}.',
-    paymentFailed: 'The store couldn’t take your last payment.',
-    fixPayment: 'Update payment',
+    price: '{{price}} {{every}}',
+    priceHint: 'The store’s price for this plan today',
     choose: { free: 'See plans', deluxe: 'Upgrade to VIP', vip: 'Change plan' },
     manageHint: 'Cancel, or change how you pay',
     restore: 'Restore purchases',
@@ -98,13 +91,24 @@ export const text = {
   warnings: {
     paymentFailed: {
       title: 'Your payment didn’t go through',
-      body: 'Update your payment method in the store, or your {{tier}} plan will end.',
+      body: 'Update your payment method in the store, or your {{tier}} plan ends on {{date}}.',
+    },
+    suspended: {
+      title: 'Your payment didn’t go through',
+      body: 'Your {{tier}} plan is on hold. Update your payment method in the store to bring it back.',
     },
     ending: { title: 'Your plan ends soon', body: 'Your {{tier}} plan ends on {{date}}.' },
   },
 };
 
 export const errors = {
+  purchaseCancelled: 'You canceled the purchase. Nothing was charged.',
+  purchaseRefused:
+    'The store declined the payment. Nothing was charged. Check your payment method and try again.',
+  purchasePending:
+    'Your payment is waiting for approval. Your plan starts as soon as the store confirms it.',
+  purchaseUnconfirmed:
+    'Your payment went through, but we couldn’t start your plan yet. It starts when Akoma next connects. You won’t be charged twice.',
   purchaseNotVerified: 'The store couldn’t confirm that purchase. Nothing was changed.',
   purchaseOfAnother:
     'This store account’s plan belongs to another Akoma account and can’t be moved. Sign in to that account, or use a different store account.',
@@ -113,5 +117,6 @@ export const errors = {
   planElsewhere:
     'You already have a plan through a different store account. Change it there, so that you never pay for two.',
   nothingToRestore: 'This store account has no active Akoma plan to restore.',
+  nothingOnSale: 'The store has no plans on sale right now. Please try again later.',
   storeUnreachable: 'We can’t reach the store right now. Please try again.',
 };

@@ -20,7 +20,6 @@ export const text = {
     turnOff: 'Turn off incognito',
   },
   ended: {
-    badge: 'Visible again',
     title: 'Incognito is off',
     body: 'Your VIP plan ended, so other members can see you again.',
     staysOff: 'If you return to VIP, incognito stays off until you turn it on.',

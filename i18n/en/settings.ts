@@ -1,3 +1,8 @@
-export const text = {};
+export const text = {
+  title: 'Settings',
+  privacy: 'Privacy',
+  account: 'Account',
+  signOut: 'Sign out',
+};
 
 export const errors = {};

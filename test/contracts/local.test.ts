@@ -1,6 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, onTestFinished, test, vi } from 'vitest';
 
+import { afterEvent, afterOrder } from '@/dev/billing/ledger';
+import { provider as billing } from '@/dev/billing/server';
+import { sign } from '@/dev/billing/signing';
 import { askHubAsServer } from '@/dev/hub/fromServer';
 import { provider as deviceMedia } from '@/dev/media/device/server';
 import { provider as diskMedia } from '@/dev/media/disk/server';
@@ -9,9 +12,30 @@ import { textsTo } from '@/dev/sms/inbox';
 import { provider as sms } from '@/dev/sms/server';
 
 import { randomPhone } from '../support/people';
+import { altered } from '../support/store';
+import { billingContract } from './billing';
 import { mediaContract, putBytes, sharedMediaContract } from './media';
 import { pushContract } from './push';
 import { smsContract } from './sms';
+
+describe('BillingServer: dev/billing', () => {
+  billingContract(billing, {
+    alter: altered,
+    newBuyer() {
+      let plan = null;
+      return {
+        buy(productId, accountToken) {
+          plan = afterOrder(plan, { productId, accountToken, starts: 'now' }, Date.now());
+          return sign('receipt', plan);
+        },
+        async undergo(event) {
+          plan = afterEvent(plan, event, Date.now());
+          return { body: await sign('event', plan), headers: {} };
+        },
+      };
+    },
+  });
+});
 
 describe('Sms: dev/sms', () => {
   smsContract(sms, {
@@ -40,7 +64,7 @@ describe('MediaServer: dev/media/device', () => {
   });
 });
 
-test.each(['apple', 'media/device', 'media/disk', 'push', 'sms'])(
+test.each(['apple', 'billing', 'media/device', 'media/disk', 'push', 'sms'])(
   'dev/%s refuses to load in a real project',
   async (folder) => {
     vi.resetModules();
