@@ -5,6 +5,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SwipeButtons } from '@/components/discover/SwipeButtons';
 import { ProfileDetails } from '@/components/member/ProfileDetails';
+import { RequestAnswers } from '@/components/requests/RequestAnswers';
 import { RequestComposer } from '@/components/requests/RequestComposer';
 import { SafetyMenu } from '@/components/safety/SafetyMenu';
 import { Button } from '@/components/ui/Button';
@@ -16,6 +17,7 @@ import { pairId, type SwipeAction } from '@/domain/pair/pair';
 import type { PromptAnswer } from '@/domain/profile/profile';
 import { useSwipe } from '@/hooks/discover/useSwipe';
 import type { Recipient } from '@/hooks/requests/useRequestForm';
+import { useRequestFrom } from '@/hooks/requests/useRequests';
 import { useMe } from '@/hooks/session/useMe';
 import { useGoBack } from '@/hooks/ui/useGoBack';
 import { useHotkeys } from '@/hooks/ui/useHotkeys';
@@ -37,7 +39,8 @@ export function MemberProfile({ card, inDeck, passed }: MemberProfileProps) {
   const swipe = useSwipe({ inDeck });
   const answer = useSwipes((swipes) => latestAction(swipes, card.id));
   const [writingTo, setWritingTo] = useState<Recipient | null>(null);
-  const isOpen = card.approachable && !answer;
+  const request = useRequestFrom(card.id);
+  const isOpen = card.approachable && !answer && !request;
 
   const choose = (action: SwipeAction) => async () => {
     if (await swipe(card, action)) goBack();
@@ -50,6 +53,7 @@ export function MemberProfile({ card, inDeck, passed }: MemberProfileProps) {
       const openChat = () => router.dismissTo(`/chat/${pairId(me.id, card.id)}`);
       return <Button icon={MessageCircle} label={t('member.openChat')} onPress={openChat} />;
     }
+    if (request) return <RequestAnswers sender={card} size="regular" onDeclined={goBack} />;
     if (isOpen)
       return <SwipeButtons pass={pass} like={like} write={() => setWritingTo({ card })} />;
     return passed && answer !== 'like' && <SwipeButtons like={like} />;

@@ -12,13 +12,16 @@ import { signPhotos } from '../media/photos';
 import { users } from '../members/collections';
 import { cases, reports } from '../safety/collections';
 
+/** Staff may be members too, and not even a count tells them of their own case. */
+export const openReports = (server: Server, staffId: string) =>
+  reports(server).where('state', '==', 'open').where('targetId', '!=', staffId);
+
 export const openReportsOf = (server: Server, memberId: string) =>
   reports(server)
     .where('targetId', '==', memberId)
     .where('state', '==', 'open')
     .orderBy('createdAt');
 
-/** Staff may be members too, and never see their own case. */
 export const queue = operation({
   access: 'moderator',
   input: z.object({ after: cursorSchema }),

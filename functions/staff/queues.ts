@@ -5,11 +5,17 @@ import type { Role } from '@/domain/member/user';
 import type { Queue } from '@/domain/staff/queues';
 import { operation } from '../core/operation';
 import type { Server } from '../core/server';
+import { openReports } from '../reports/queue';
 import { pendingApplications } from '../review/queue';
 import { countOf } from './count';
 
-const QUEUES: { name: Queue; access: Role; waiting(server: Server): Query<unknown> }[] = [
+const QUEUES: {
+  name: Queue;
+  access: Role;
+  waiting(server: Server, staffId: string): Query<unknown>;
+}[] = [
   { name: 'applications', access: 'reviewer', waiting: pendingApplications },
+  { name: 'reports', access: 'moderator', waiting: openReports },
 ];
 
 /** The length of each queue that the caller works on. */
@@ -18,7 +24,7 @@ export const counts = operation({
   input: z.object({}),
   async run(server, _, caller): Promise<Partial<Record<Queue, number>>> {
     const lengths = QUEUES.filter(({ access }) => hasAccess(caller, access)).map(
-      async ({ name, waiting }) => [name, await countOf(waiting(server))],
+      async ({ name, waiting }) => [name, await countOf(waiting(server, caller.id))],
     );
     return Object.fromEntries(await Promise.all(lengths));
   },

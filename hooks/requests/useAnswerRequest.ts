@@ -5,7 +5,7 @@ import { t } from '@/i18n';
 import { celebrateMatch } from '@/store/celebration';
 import { dropFromDeck } from '@/store/deck';
 
-export function useAnswerRequest(sender: Card) {
+export function useAnswerRequest(sender: Card, onDeclined?: () => void) {
   const accepting = useChange('requests.accept', {
     refreshes: ['members.cards'],
     onSuccess({ matchId }) {
@@ -15,7 +15,10 @@ export function useAnswerRequest(sender: Card) {
   });
   const declining = useChange('requests.decline', {
     refreshes: ['members.cards'],
-    onSuccess: () => dropFromDeck(sender.id),
+    onSuccess() {
+      dropFromDeck(sender.id);
+      onDeclined?.();
+    },
   });
 
   async function decline() {

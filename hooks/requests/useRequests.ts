@@ -52,3 +52,8 @@ export function useRequests() {
 }
 
 export const useRequestCount = () => useRequests().query.data?.shown.length ?? 0;
+
+export function useRequestFrom(senderId: string): ReceivedRequest | undefined {
+  const { shown = [], hidden = [] } = useRequests().query.data ?? {};
+  return [...shown, ...hidden].find(({ fromId }) => fromId === senderId);
+}

@@ -13,7 +13,14 @@ type Change = 'block' | 'unblock';
 export async function changeBlock(change: Change, memberId: string): Promise<void> {
   await call(`safety.${change}`, { memberId });
   dropFromDeck(memberId);
-  void refresh('members.cards', 'likes.count', 'likes.list', 'safety.blocked');
+  void refresh(
+    'members.cards',
+    'likes.count',
+    'likes.list',
+    'lounge.threads',
+    'lounge.thread',
+    'safety.blocked',
+  );
 }
 
 /** Asks first, and resolves to whether it was done. */
