@@ -4,6 +4,7 @@ import { emptyInbox } from '@/dev/sms/routes';
 import { sweep } from '@/functions/jobs/runner';
 
 import { fillWaitlist } from './steps/applicants';
+import { holdConversations } from './steps/conversations';
 import { admitMembers } from './steps/members';
 import { buyPlans } from './steps/plans';
 import { appointStaff } from './steps/staff';
@@ -18,6 +19,7 @@ const STEPS: (() => Promise<void>)[] = [
   // What they have done.
   buyPlans,
   makeSwipes,
+  holdConversations,
 ];
 
 async function tellEmulator(method: string, address: string) {
