@@ -11,3 +11,9 @@ export function unique<Item>(items: readonly Item[]): Item[] {
 export function allDifferent(items: readonly unknown[]): boolean {
   return new Set(items).size === items.length;
 }
+
+export function moved<Item>(items: readonly Item[], from: number, to: number): Item[] {
+  const result = [...items];
+  result.splice(Math.max(0, to), 0, ...result.splice(from, 1));
+  return result;
+}

@@ -1,1 +1,48 @@
-export { Curtain as default } from '@/components/shell/Curtain';
+import { Redirect, router } from 'expo-router';
+import Pencil from 'lucide-react-native/icons/pencil';
+import { EnableNotificationsRow } from '@/components/notifications/EnableNotificationsRow';
+import { SettingsButton } from '@/components/profile/SettingsButton';
+import { CommitteeNote } from '@/components/status/CommitteeNote';
+import { ConsoleLink } from '@/components/status/ConsoleLink';
+import { StatusPortrait } from '@/components/status/StatusPortrait';
+import { StatusTimeline } from '@/components/status/StatusTimeline';
+import { Button } from '@/components/ui/Button';
+import { Header } from '@/components/ui/Header';
+import { ListGroup } from '@/components/ui/ListGroup';
+import { Logo } from '@/components/ui/Logo';
+import { Screen } from '@/components/ui/Screen';
+import { useMe } from '@/hooks/session/useMe';
+import { t } from '@/i18n';
+
+export default function Status() {
+  const { status } = useMe().user;
+  if (status !== 'waitlisted' && status !== 'changes_requested')
+    return <Redirect href="/application" />;
+
+  return (
+    <Screen
+      scroll
+      header={
+        <Header actions={<SettingsButton />}>
+          <Logo wordmark />
+        </Header>
+      }
+      footer={
+        <Button
+          variant={status === 'waitlisted' ? 'secondary' : 'primary'}
+          icon={Pencil}
+          label={t(`status.${status}.action`)}
+          onPress={() => router.push('/application')}
+        />
+      }
+    >
+      <StatusPortrait status={status} />
+      <CommitteeNote />
+      <StatusTimeline />
+      <ListGroup>
+        <EnableNotificationsRow />
+      </ListGroup>
+      <ConsoleLink />
+    </Screen>
+  );
+}

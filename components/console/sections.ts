@@ -1,6 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import Flag from 'lucide-react-native/icons/flag';
+import Images from 'lucide-react-native/icons/images';
 import Inbox from 'lucide-react-native/icons/inbox';
 import Megaphone from 'lucide-react-native/icons/megaphone';
 import ScrollText from 'lucide-react-native/icons/scroll-text';
@@ -21,6 +22,7 @@ export interface Section {
 /** In the menu's order. Staff land on the first that their role opens. */
 export const SECTIONS: Section[] = [
   { name: 'applications', icon: Inbox, access: 'reviewer', queue: 'applications' },
+  { name: 'changes', icon: Images, access: 'reviewer', queue: 'profileChanges' },
   { name: 'reports', icon: Flag, access: 'moderator', queue: 'reports' },
   { name: 'members', icon: Users, access: 'moderator' },
   { name: 'ads', icon: Megaphone, access: 'reviewer' },

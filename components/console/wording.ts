@@ -10,7 +10,10 @@ export const dotted = (...parts: (string | null | undefined)[]) =>
 
 export const dateOf = (day: number | string) => moment(day).format('ll');
 
-export function nameAndAge({ firstName, birthdate }: ProfileContent): string {
+export function nameAndAge({
+  firstName,
+  birthdate,
+}: Pick<ProfileContent, 'firstName' | 'birthdate'>): string {
   return t('member.nameAndAge', {
     name: firstName,
     age: shownAge(birthdate, utcDate(serverNow())),

@@ -1,9 +1,48 @@
 import type { Place } from '../geo';
-import type { ProfileContent } from '../profile/profile';
+import { contentOf, homeOf, type Profile, type ProfileContent } from '../profile/profile';
+
+/** What the fields hold, valid or not. A birthdate's parts are as typed: `1995-6-`. */
+export interface Answers extends Omit<ProfileContent, 'gender' | 'city' | 'region'> {
+  gender?: ProfileContent['gender'];
+  home?: Place;
+}
 
 /** `drafts/{uid}`, written by its owner: the application so far. Only Submit makes it count. */
-export interface Draft extends Partial<Omit<ProfileContent, 'city' | 'region'>> {
-  home?: Place;
+export interface Draft extends Partial<Answers> {
   /** The step to resume at, from 0. */
   step?: number;
+}
+
+export const NO_ANSWERS: Answers = {
+  firstName: '',
+  birthdate: '',
+  pronouns: '',
+  genderWords: '',
+  interestedIn: [],
+  job: '',
+  education: '',
+  about: '',
+  prompts: [],
+  photoKeys: [],
+};
+
+export function answersOf(profile: Profile): Answers {
+  const { city, region, ...content } = contentOf(profile);
+  return { ...content, home: homeOf(profile) };
+}
+
+export function paddedDate(typed: string): string {
+  return typed.replace(/-(\d)\b/g, '-0$1');
+}
+
+/** The profile that these answers would make. Null until they have a gender and a city. */
+export function previewOf({ gender, home, birthdate, ...rest }: Answers): ProfileContent | null {
+  if (!gender || !home) return null;
+  return {
+    ...rest,
+    gender,
+    birthdate: paddedDate(birthdate),
+    city: home.city,
+    region: home.region,
+  };
 }

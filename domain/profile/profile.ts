@@ -1,4 +1,4 @@
-import type { Place } from '../geo';
+import type { Place, Point } from '../geo';
 import type { Filters } from '../discover/filters';
 import type { PromptId } from './prompts';
 
@@ -42,8 +42,29 @@ export interface ProfileContent {
   photoKeys: string[];
 }
 
+export const CHANGE_KINDS = ['name', 'birthdate', 'photo'] as const;
+
+/** A member's new first name, birthdate or photo key, which the committee sees before anyone else. */
+export interface Change {
+  kind: (typeof CHANGE_KINDS)[number];
+  value: string;
+}
+
+/** What editing leaves on a member's profile. None of it reaches the listing. */
+interface Edits {
+  pending?: Change[];
+  /** The member's place in the committee's queue, or null when nothing waits. */
+  pendingSince?: number | null;
+  /** The photos as their owner arranged them, those in review included. */
+  photoOrder?: string[];
+  /** Kept until the member dismisses them. */
+  refusals?: (Change & { reason: string })[];
+  /** Where the member last moved to, and when. */
+  settled?: Point & { at: number };
+}
+
 /** `profiles/{uid}` */
-export interface Profile extends ProfileContent, Filters {
+export interface Profile extends ProfileContent, Filters, Edits {
   userId: string;
   cityId: number;
   homeLat: number;

@@ -70,3 +70,11 @@ export function adultBirthdateSchema(today: string) {
       t('member.invalid.underage', { age: ADULT_AGE }),
     );
 }
+
+/** Any of the application's answers. One that is left out stays as it is. */
+export const profileEditSchema = profileFormSchema
+  .extend({
+    pronouns: profileFormSchema.shape.pronouns.unwrap(),
+    genderWords: profileFormSchema.shape.genderWords.unwrap(),
+  })
+  .partial();

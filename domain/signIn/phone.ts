@@ -7,3 +7,11 @@ export function normalizePhone(typed: string, country: CountryCode = 'US'): stri
   const phone = parsePhoneNumberFromString(plain, country);
   return phone?.isValid() ? phone.number : null;
 }
+
+/** An E.164 number in groups, for a person to read: `+1 404 555 0123`. */
+export function spacedPhone(phone: string): string {
+  return parsePhoneNumberFromString(phone)?.formatInternational() ?? phone;
+}
+
+/** The country of a number that was typed with its calling code. */
+export const countryOfPhone = (typed: string) => parsePhoneNumberFromString(typed)?.country;

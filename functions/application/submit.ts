@@ -1,20 +1,20 @@
 import { randomUUID } from 'node:crypto';
 import { isDeepStrictEqual } from 'node:util';
-import moment from 'moment-timezone';
 import * as z from 'zod';
 import { DEFAULT_FILTERS } from '@/domain/discover/filters';
 import { moveStatus } from '@/domain/member/status';
 import { contentOf, homeFields, type Profile } from '@/domain/profile/profile';
-import { adultBirthdateSchema, profileFormSchema } from '@/domain/profile/schema';
+import { profileFormSchema } from '@/domain/profile/schema';
 import { readAll } from '../core/firestore';
-import { operation, requireValid } from '../core/operation';
+import { operation } from '../core/operation';
 import { bumpRevision } from '../core/revisions';
 import { requireUploaded } from '../media/photos';
 import { changeMember } from '../members/save';
 import { confirmPlace } from '../places/cities';
 import { tally } from '../review/totals';
 import { identities } from '../signIn/accounts';
-import { applications } from './collections';
+import { requireAdult } from './adult';
+import { applications, drafts } from './collections';
 
 const NO_OVERRIDE = { overrideCity: null, overrideLat: null, overrideLng: null };
 
@@ -24,10 +24,7 @@ export const submit = operation({
   hourlyLimit: 60,
   async run(server, { profile: { home, ...form } }, caller) {
     const now = server.now();
-    requireValid(
-      adultBirthdateSchema(moment.tz(now, caller.user.timeZone).format('YYYY-MM-DD')),
-      form.birthdate,
-    );
+    requireAdult(server, caller, form.birthdate);
     const [place] = await Promise.all([
       confirmPlace(home),
       requireUploaded(server, caller.id, form.photoKeys, 'profile'),
@@ -47,6 +44,7 @@ export const submit = operation({
         identities(server).doc(user.identityKey),
         applications(server).doc(user.applicationId ?? id),
       ]);
+      transaction.delete(drafts(server).doc(user.id));
 
       // An edit while waitlisted keeps its place in the queue.
       if (last?.decision === 'pending') {

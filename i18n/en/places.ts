@@ -5,8 +5,6 @@ export const text = {
   nothingFound: 'We don’t know “{{query}}”. Check the spelling, or try the nearest larger town.',
   credit: 'Cities from GeoNames (CC BY 4.0)',
   useLocation: 'Use my location',
-  yourCity: 'Your city',
-  privacy: 'Members see your city and a rough distance, never where you are.',
 };
 
 export const errors = {

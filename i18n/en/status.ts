@@ -1,5 +1,6 @@
 export const text = {
   settings: 'Settings',
+  console: 'Committee console',
   waitlisted: {
     label: 'Waitlisted',
     title: 'You’re on the list, {{name}}',

@@ -1,1 +1,0 @@
-export { Curtain as default } from '@/components/shell/Curtain';

@@ -1,0 +1,25 @@
+import type * as z from 'zod';
+import { adultBirthdateSchema, profileFormSchema, type ProfileForm } from '../profile/schema';
+import { check, type Checked } from '../schemas';
+import { paddedDate, type Answers } from './draft';
+import { STEP_FIELDS, type Step } from './steps';
+
+const schemaOn = (today: string) =>
+  profileFormSchema.extend({ birthdate: adultBirthdateSchema(today) });
+
+const checkAnswers = <Value>(schema: z.ZodType<Value>, answers: Answers) =>
+  check(schema, { ...answers, birthdate: paddedDate(answers.birthdate) });
+
+export const checkApplication = (answers: Answers, today: string) =>
+  checkAnswers(schemaOn(today), answers);
+
+export function checkStep(
+  step: Step,
+  answers: Answers,
+  today: string,
+): Checked<Partial<ProfileForm>> {
+  const fields: { [Field in keyof ProfileForm]?: true } = Object.fromEntries(
+    STEP_FIELDS[step].map((field) => [field, true]),
+  );
+  return checkAnswers(schemaOn(today).pick(fields), answers);
+}
