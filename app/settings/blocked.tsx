@@ -1,29 +1,39 @@
 import Ban from 'lucide-react-native/icons/ban';
 import moment from 'moment';
 import { NameList } from '@/components/safety/NameList';
+import { useMutes } from '@/hooks/lounge/useMutes';
 import { askToUnblock } from '@/hooks/safety/block';
 import { usePages } from '@/hooks/server/usePages';
 import { t } from '@/i18n';
 
 export default function Blocked() {
+  const { query, loadMore } = usePages('safety.blocked', {});
+  const mutes = useMutes();
+  const data = query.data && { items: [...mutes, ...query.data.items] };
   return (
     <NameList
       title={t('safety.blocked.title')}
       intro={t('safety.blocked.intro')}
-      pages={usePages('safety.blocked', {})}
+      pages={{ query: { ...query, data }, loadMore }}
       empty={{
         icon: Ban,
         title: t('safety.blocked.none'),
         message: t('safety.blocked.noneMessage'),
       }}
-      subtitle={({ blockedAt }) =>
-        t('safety.blocked.since', { date: moment(blockedAt).format('ll') })
+      subtitle={(row) =>
+        'undo' in row
+          ? row.source
+          : t('safety.blocked.since', { date: moment(row.blockedAt).format('ll') })
       }
-      action={(member) => ({
-        label: t('safety.unblock.action'),
-        'aria-label': t('safety.unblock.label', { name: member.firstName }),
-        onPress: () => askToUnblock(member),
-      })}
+      action={(row) =>
+        'undo' in row
+          ? row.undo
+          : {
+              label: t('safety.unblock.action'),
+              'aria-label': t('safety.unblock.label', { name: row.firstName }),
+              onPress: () => askToUnblock(row),
+            }
+      }
     />
   );
 }

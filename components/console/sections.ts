@@ -1,5 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
+import Crown from 'lucide-react-native/icons/crown';
 import Flag from 'lucide-react-native/icons/flag';
 import Images from 'lucide-react-native/icons/images';
 import Inbox from 'lucide-react-native/icons/inbox';
@@ -25,6 +26,7 @@ export const SECTIONS: Section[] = [
   { name: 'changes', icon: Images, access: 'reviewer', queue: 'profileChanges' },
   { name: 'reports', icon: Flag, access: 'moderator', queue: 'reports' },
   { name: 'members', icon: Users, access: 'moderator' },
+  { name: 'lounge', icon: Crown, access: 'moderator' },
   { name: 'ads', icon: Megaphone, access: 'reviewer' },
   { name: 'overview', icon: ChartColumn, access: 'reviewer' },
   { name: 'audit', icon: ScrollText, access: 'reviewer' },

@@ -1,10 +1,12 @@
 import { FlashList } from '@shopify/flash-list';
+import type { LucideIcon } from 'lucide-react-native';
 import type { ComponentProps, ReactElement } from 'react';
 import { View } from 'react-native';
 import { Divider } from 'react-native-paper';
 import { Button, type ButtonProps } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Header } from '@/components/ui/Header';
+import { Icon } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/ListRow';
 import { QueryState } from '@/components/ui/QueryState';
 import { Screen } from '@/components/ui/Screen';
@@ -33,7 +35,9 @@ interface NameListProps<Item> {
 }
 
 /** A page of Settings that lists people whose photos the member may no longer see. */
-export function NameList<Item extends NamedMember>(props: NameListProps<Item>) {
+export function NameList<Item extends NamedMember & { icon?: LucideIcon }>(
+  props: NameListProps<Item>,
+) {
   const { title, intro, pages, empty, subtitle, action, footer } = props;
   const styles = useStyles();
   const goBack = useGoBack('/settings');
@@ -42,9 +46,13 @@ export function NameList<Item extends NamedMember>(props: NameListProps<Item>) {
     <ListRow
       leading={
         <View aria-hidden style={styles.initial}>
-          <Text variant="heading" tone="accent" maxFontSizeMultiplier={1}>
-            {Array.from(item.firstName)[0]}
-          </Text>
+          {item.icon ? (
+            <Icon icon={item.icon} tone="accent" />
+          ) : (
+            <Text variant="heading" tone="accent" maxFontSizeMultiplier={1}>
+              {Array.from(item.firstName)[0]}
+            </Text>
+          )}
         </View>
       }
       title={item.firstName}

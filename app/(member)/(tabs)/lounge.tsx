@@ -1,1 +1,10 @@
-export { Curtain as default } from '@/components/shell/Curtain';
+import { LoungeRoom } from '@/components/lounge/LoungeRoom';
+import { Threads } from '@/components/lounge/Threads';
+
+export default function LoungeScreen() {
+  return (
+    <LoungeRoom>
+      <Threads />
+    </LoungeRoom>
+  );
+}

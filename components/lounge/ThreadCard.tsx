@@ -1,0 +1,68 @@
+import { router } from 'expo-router';
+import MessageSquare from 'lucide-react-native/icons/message-square';
+import { View } from 'react-native';
+import { Byline } from '@/components/lounge/Byline';
+import { PostFooter, Tally } from '@/components/lounge/PostFooter';
+import { ThreadFlags } from '@/components/lounge/ThreadFlags';
+import { wordsOf } from '@/components/lounge/wording';
+import { Card } from '@/components/ui/Card';
+import { Pill } from '@/components/ui/Pill';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { radius, space } from '@/constants/theme';
+import type { PostView } from '@/domain/lounge/post';
+import { makeStyles } from '@/hooks/ui/makeStyles';
+import { t } from '@/i18n';
+
+export function ThreadCard({ thread }: { thread: PostView }) {
+  const styles = useStyles();
+  const { title, body } = wordsOf(thread);
+  const open = () => router.push(`/lounge/${thread.id}`);
+  return (
+    <Card role="article" style={styles.card}>
+      {thread.isNew && (
+        <View style={styles.tab}>
+          <Text variant="smallStrong" tone="onPrimary" maxFontSizeMultiplier={1.3}>
+            {t('lounge.new')}
+          </Text>
+        </View>
+      )}
+      <Byline linked post={thread}>
+        <Pill tone="neutral" label={t(`lounge.topics.${thread.topic}`)} />
+      </Byline>
+      <ThreadFlags thread={thread} />
+      <Touchable role="link" onPress={open} style={styles.words}>
+        <Text variant="heading">{title}</Text>
+        <Text variant="caption" tone="muted" numberOfLines={2}>
+          {body.replace(/\n+/g, ' ')}
+        </Text>
+      </Touchable>
+      <PostFooter post={thread}>
+        <Tally
+          role="link"
+          icon={MessageSquare}
+          tone="accent"
+          label={
+            thread.replyCount > 0
+              ? t('lounge.replies', { count: thread.replyCount })
+              : t('lounge.reply')
+          }
+          onPress={open}
+        />
+      </PostFooter>
+    </Card>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  card: { marginTop: 10, marginBottom: 6, paddingTop: 14 },
+  tab: {
+    position: 'absolute',
+    top: -9,
+    right: space.lg,
+    paddingHorizontal: space.sm,
+    borderRadius: radius.pill,
+    backgroundColor: colors.primary,
+  },
+  words: { gap: 6 },
+}));
