@@ -6,7 +6,10 @@ import { sweep } from '@/functions/jobs/runner';
 import { fillWaitlist } from './steps/applicants';
 import { holdConversations } from './steps/conversations';
 import { admitMembers } from './steps/members';
+import { tallyPastSeason } from './steps/pastSeason';
 import { buyPlans } from './steps/plans';
+import { editProfiles } from './steps/profileChanges';
+import { enterSponsors } from './steps/sponsors';
 import { appointStaff } from './steps/staff';
 import { makeSwipes } from './steps/swipes';
 
@@ -17,7 +20,10 @@ const STEPS: (() => Promise<void>)[] = [
   admitMembers,
   fillWaitlist,
   // What they have done.
+  tallyPastSeason,
+  enterSponsors,
   buyPlans,
+  editProfiles,
   makeSwipes,
   holdConversations,
 ];
