@@ -1,0 +1,155 @@
+import { randomUUID } from 'node:crypto';
+import { expect, onTestFinished, test } from 'vitest';
+import { Refusal } from '@/domain/errors';
+import { pairId } from '@/domain/pair/pair';
+import { runDueJobs } from '@/functions/jobs/runner';
+import { seededRandom } from '../support/crowd';
+import { OPERATIONS, validInputs } from '../support/inputs';
+import { replyTo, startThread } from '../support/lounge';
+import { ATLANTA } from '../support/samples';
+import { dumpDatabase } from '../support/server';
+import { createWorld, isAllowed } from './world';
+
+const SEED = Number(process.env.AKOMA_SEED ?? 5);
+const TOKEN = 'viewer';
+
+const block = (hidden, viewer) => hidden.call('safety.block', { memberId: viewer.id });
+
+/** How each viewer comes to be shut out. */
+const VIEWERS = {
+  async 'a stranger'({ createMember, swipe }, hidden) {
+    const viewer = await createMember({ tier: 'vip' });
+    const id = randomUUID();
+    await swipe(viewer, hidden, 'pass');
+    await hidden.call('incognito.set', { on: true });
+    await swipe(hidden, viewer, 'like', id);
+    await hidden.call('discover.rewind', { id });
+    return viewer;
+  },
+  async 'a blocked member'({ createMember, swipe }, hidden) {
+    const viewer = await createMember({ tier: 'vip' });
+    await swipe(hidden, viewer, 'like');
+    await block(hidden, viewer);
+    return viewer;
+  },
+  'an applicant': ({ createApplicant }) => createApplicant(),
+};
+
+/** A member who has used the app, a friend of hers whom members may see, and someone who must not find her. */
+async function createScene(role) {
+  const world = await createWorld();
+  onTestFinished(world.cleanup);
+  const vip = (firstName, birthdate, lat, lng) =>
+    world.createMember({ tier: 'vip', firstName, birthdate, home: { ...ATLANTA, lat, lng } });
+  const hidden = await vip('Oyelaran', '1988-02-11', 33.81, -84.29);
+  const friend = await vip('Thandiwe', '1991-09-23', 33.68, -84.47);
+
+  const matchId = await world.match(hidden, friend);
+  const key = await world.upload(hidden, 'chat');
+  await hidden.call('chat.send', { id: randomUUID(), matchId, photo: { key, aspect: 1 } });
+  const threads = [await startThread(hidden, 'Signed'), await startThread(friend, 'Open')];
+  await replyTo(hidden, threads[1], 'Signed too');
+  await hidden.call('incognito.set', { on: true });
+  threads.push(await startThread(hidden, 'Nameless'));
+  await hidden.call('incognito.set', { on: false });
+
+  const viewer = await VIEWERS[role](world, hidden);
+  await viewer.call('notifications.register', { token: TOKEN });
+  await attempt(viewer, 'lounge.follow', { postId: threads[1], on: true });
+  await runDueJobs(world.server);
+
+  const keys = [...hidden.profile.photoKeys, key];
+  const privateFacts = await Promise.all(
+    [hidden, friend].map(async ({ phone, read }) => {
+      const { birthdate, homeLat, homeLng } = (await read()).profile;
+      return [phone, birthdate, `:${homeLat},`, `:${homeLat}}`, `${homeLng}`];
+    }),
+  );
+  return {
+    ...world,
+    viewer,
+    hiddenId: hidden.id,
+    secrets: [hidden.id, hidden.firstName, ...keys, ...privateFacts.flat()],
+    targets: [hidden.id, keys[0], key, ...threads, matchId, pairId(hidden.id, viewer.id)],
+    friendId: friend.id,
+  };
+}
+
+const attempt = (viewer, name, input) =>
+  viewer.call(name, input).then(
+    (reply) => ({ reply }),
+    (error) =>
+      error instanceof Refusal ? { ...error, message: error.message } : Promise.reject(error),
+  );
+
+async function readableDocuments({ server, clientOf, viewer }) {
+  const client = clientOf(viewer);
+  const stored = Object.entries(await dumpDatabase(server));
+  const allowed = await Promise.all(stored.map(([path]) => isAllowed(client.doc(path).get())));
+  // The one collection whose rule for a list differs from its rule for a document.
+  const listed = await client
+    .collection('matches')
+    .where('userIds', 'array-contains', viewer.id)
+    .where('active', '==', true)
+    .get()
+    .then(
+      ({ docs }) => docs.map((doc) => [doc.ref.path, doc.data()]),
+      () => [],
+    );
+  return [...stored.filter((_, index) => allowed[index]), ...listed];
+}
+
+test.each(Object.keys(VIEWERS))(
+  'no operation, document or push tells %s of a hidden member, or anyone’s phone, birthdate or coordinates',
+  async (role) => {
+    const random = seededRandom(SEED);
+    let scene = await createScene(role);
+    const leaks = [];
+    const heard = [];
+    function hear(source, answer) {
+      const text = JSON.stringify(answer);
+      heard.push(text);
+      for (const secret of scene.secrets) if (text.includes(secret)) leaks.push({ source, secret });
+    }
+    async function readEverything() {
+      for (const document of await readableDocuments(scene)) hear(document[0], document);
+      hear(
+        'pushes',
+        scene.server.pushes.filter(({ token }) => token === TOKEN),
+      );
+    }
+
+    async function callEverything(targetsOf) {
+      for (const [name] of OPERATIONS) {
+        // A field called `id` names the caller's own new record, which would only echo what they sent.
+        const fields = { id: [random.id()] };
+        const inputs = targetsOf(scene).flatMap((target) => {
+          const all = validInputs(name, random, { ids: [target], fields }, 4);
+          return all.filter((input) => JSON.stringify(input).includes(target)).slice(0, 2);
+        });
+        if (inputs.length === 0) inputs.push(...validInputs(name, random, { ids: fields.id }, 4));
+
+        for (const input of inputs) {
+          const answer = await attempt(scene.viewer, name, input);
+          hear(name, answer);
+          const ofNobody = JSON.stringify(input).replaceAll(scene.hiddenId, random.id());
+          if (ofNobody === JSON.stringify(input)) continue;
+          const { code } = await attempt(scene.viewer, name, JSON.parse(ofNobody));
+          expect(answer.code, `${name} tells a hidden member from an unknown one`).toBe(code);
+        }
+        if ((await scene.viewer.read())?.user.deletedAt !== null) scene = await createScene(role);
+      }
+    }
+
+    await readEverything();
+    await callEverything(({ targets }) => targets);
+    // The second round also reads whatever the first one left behind.
+    await callEverything(({ friendId }) => [friendId]);
+    await runDueJobs(scene.server);
+    await readEverything();
+
+    expect(leaks).toEqual([]);
+    expect(heard.join()).toContain(scene.viewer.phone);
+    expect(heard.join().includes('Thandiwe')).toBe(role !== 'an applicant');
+  },
+);
