@@ -14,12 +14,15 @@ interface PhotoGridProps {
   photos: PhotoRef[];
   /** These are marked as new. */
   newKeys?: string[];
+  /** As many as suit the window, unless given. */
+  columns?: number;
 }
 
 /** Large photos, each of which opens at full size. */
-export function PhotoGrid({ name, photos, newKeys = [] }: PhotoGridProps) {
+export function PhotoGrid({ name, photos, newKeys = [], columns }: PhotoGridProps) {
   const [enlarged, setEnlarged] = useState<PhotoRef | null>(null);
-  const width = useWindowDimensions().width < layout.wideFrom ? '50%' : '33.33%';
+  const fitting = useWindowDimensions().width < layout.wideFrom ? 2 : 3;
+  const width = `${99.99 / (columns ?? fitting)}%` as const;
   // No shortcut may act behind the enlarged photo.
   useOverlayId(enlarged !== null);
 

@@ -32,13 +32,21 @@ export function Transcript({ report, photos }: { report: OpenReport; photos: Sig
         return (
           <View
             key={id}
-            style={[styles.message, byReporter && styles.reply, photoKey !== null && styles.wide]}
+            style={[
+              styles.message,
+              byReporter && styles.reply,
+              photoKey !== null && styles.withPhoto,
+            ]}
           >
             <Text variant="small" tone="muted">
               {dotted(name, moment(sentAt).format('MMM D, LT'))}
             </Text>
             {photoKey && (
-              <PhotoGrid name={name} photos={photos.filter(({ key }) => key === photoKey)} />
+              <PhotoGrid
+                columns={1}
+                name={name}
+                photos={photos.filter(({ key }) => key === photoKey)}
+              />
             )}
             {text ? <Text selectable>{text}</Text> : null}
           </View>
@@ -61,5 +69,5 @@ const useStyles = makeStyles(({ colors }) => ({
     backgroundColor: colors.surface,
   },
   reply: { alignSelf: 'flex-end', backgroundColor: colors.accentTint },
-  wide: { width: '85%', gap: space.sm },
+  withPhoto: { width: 220, gap: space.sm },
 }));

@@ -10,6 +10,8 @@ import { tallyPastSeason } from './steps/pastSeason';
 import { buyPlans } from './steps/plans';
 import { editProfiles } from './steps/profileChanges';
 import { enterSponsors } from './steps/sponsors';
+import { fileReports } from './steps/reports';
+import { sendRequests } from './steps/requests';
 import { appointStaff } from './steps/staff';
 import { makeSwipes } from './steps/swipes';
 
@@ -26,6 +28,8 @@ const STEPS: (() => Promise<void>)[] = [
   editProfiles,
   makeSwipes,
   holdConversations,
+  sendRequests,
+  fileReports,
 ];
 
 async function tellEmulator(method: string, address: string) {

@@ -48,7 +48,7 @@ export const text = {
   },
   takeDown: {
     action: 'Take down',
-    title: 'Take down a photo or post',
+    title: 'Take down',
     message:
       'Members stop seeing it at once, and the report keeps its copy. {{name}} will read your note.',
     confirm: 'Take it down',

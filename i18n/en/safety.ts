@@ -26,7 +26,7 @@ export const text = {
   reasons: {
     harassment: 'Harassment',
     inappropriate_photo: 'Inappropriate photo',
-    fake: 'Fake profile or scam',
+    fake: 'Fake profile',
     other: 'Something else',
   },
   reasonHints: {

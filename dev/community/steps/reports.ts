@@ -11,12 +11,12 @@ const PITCH =
 
 const PRESSURE: [from: MemberName, text: string, hoursAgo: number][] = [
   ['Amara', 'Thank you! That wall took me all of August.', 70],
-  ['Dante', 'Come out dancing tonight.', 69],
+  ['Gerald', 'Come out for a drink tonight.', 69],
   ['Amara', 'I can’t tonight. I’d like to talk a little more first.', 68],
-  ['Dante', 'Talk is a waste of my time. Where do you live? I’ll pick you up.', 67.8],
+  ['Gerald', 'Talk is a waste of my time. Where do you live? I’ll pick you up.', 67.8],
   ['Amara', 'I don’t think we’re a fit. Take care.', 60],
-  ['Dante', 'You don’t get to decide that after three messages.', 59.9],
-  ['Dante', 'I know which wall you’re painting next. I’ll just come by.', 55],
+  ['Gerald', 'You don’t get to decide that after three messages.', 59.9],
+  ['Gerald', 'I know which wall you’re painting next. I’ll just come by.', 55],
 ];
 
 async function write(from: MemberName, to: MemberName, text: string, hoursAgo: number) {
@@ -41,11 +41,11 @@ async function report(
 
 /** One case to act on, one with two reports, and one to dismiss. */
 export async function fileReports() {
-  await write('Dante', 'Amara', 'I drive past your mural every morning. It’s beautiful.', 72);
+  await write('Gerald', 'Amara', 'I drive past your mural every morning. It’s beautiful.', 72);
   const { matchId } = await act(
     'Amara',
     'requests.accept',
-    { fromId: await idOf('Dante') },
+    { fromId: await idOf('Gerald') },
     71 * HOUR,
   );
   for (const [from, text, hoursAgo] of PRESSURE) {
@@ -53,7 +53,7 @@ export async function fileReports() {
   }
   await report(
     'Amara',
-    'Dante',
+    'Gerald',
     'harassment',
     'I said no, and now he says he will show up where I work.',
     54,
@@ -68,7 +68,7 @@ export async function fileReports() {
   }
 
   await report(
-    'Gerald',
+    'Emeka',
     'Monique',
     'other',
     'She says she works in Mission Control. Can that be right?',

@@ -12,9 +12,9 @@ import type { MemberName } from '../cast';
 const REQUESTS: [from: MemberName, to: MemberName, text: string, prompt?: PromptId][] = [
   ['Winston', 'Imani', 'A doctor should have her money working too. Ask me about my crypto group.'],
   [
-    'Gerald',
+    'Dante',
     'Imani',
-    'When that clinic opens, I would be glad to build the waiting room chairs. Which street?',
+    'When that clinic opens, my five-year-olds would be glad to dance at the ribbon cutting. Which street?',
     'buildingToward',
   ],
   [
