@@ -23,7 +23,11 @@ export default defineConfig({
     hookTimeout: 120_000,
     projects: [
       project('domain', ['domain']),
-      project('server', ['server', 'rules', 'contracts'], ['test/support/enforceIndexes.ts']),
+      project(
+        'server',
+        ['server', 'rules', 'contracts', 'soak'],
+        ['test/support/enforceIndexes.ts'],
+      ),
       project('release', ['release']),
     ],
   },

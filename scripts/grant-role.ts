@@ -1,39 +1,17 @@
 import { parseArgs } from 'node:util';
-import { initializeApp } from 'firebase-admin/app';
-import { getAuth } from 'firebase-admin/auth';
-import { getFirestore } from 'firebase-admin/firestore';
 import { ROLES } from '@/domain/member/user';
 import { idSchema } from '@/domain/schemas';
 import { normalizePhone } from '@/domain/signIn/phone';
 import { cleanLine } from '@/domain/text';
 import { readQuery } from '@/functions/core/firestore';
-import type { Server } from '@/functions/core/server';
 import { users } from '@/functions/members/collections';
 import { changeRole, setRole } from '@/functions/staff/roles';
+import { connect } from './lib/adminServer';
 import { Problem } from './lib/lifecycle';
-import { findRunning } from './stack/running';
 
 const USAGE = `Usage: npm run grant-role -- <phone or account id> <reviewer | moderator | none>
   --name Ruth     how other staff see this person
   --project ID    a real project, through your admin credentials; without it, the running npm start`;
-
-async function connect(project: string | undefined): Promise<Server> {
-  if (!project) {
-    const running = await findRunning();
-    if (!running) throw new Problem('Run npm start first, or name a real project with --project.');
-    Object.assign(process.env, running.env, { METADATA_SERVER_DETECTION: 'none' });
-  }
-  const app = initializeApp({ projectId: project ?? process.env.GCLOUD_PROJECT });
-  const secret = process.env.AKOMA_SECRET ?? '';
-  return {
-    db: getFirestore(app),
-    auth: getAuth(app),
-    providers: {},
-    secret,
-    bundleId: '',
-    now: Date.now,
-  };
-}
 
 function readArguments(args: string[]) {
   const options = { name: { type: 'string' }, project: { type: 'string' } } as const;

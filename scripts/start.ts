@@ -1,6 +1,7 @@
 import { parseArgs } from 'node:util';
 import { remove } from './lib/files';
 import { defer, isStopping, Problem, report } from './lib/lifecycle';
+import { wholeNumber } from './lib/options';
 import { compilePage, startMetro } from './stack/app';
 import { startBackend } from './stack/backend';
 import { requireJava, saveEmulatorData } from './stack/emulators';
@@ -11,10 +12,7 @@ import { DEV_FOLDER, findRunning, noteRunning } from './stack/running';
 const SAVE_EVERY_MS = 60_000;
 
 async function claimPorts(typed: string, phone: boolean) {
-  const port = Number(typed);
-  if (!Number.isInteger(port) || port < 1024 || port > 65526) {
-    throw new Problem('--port takes a whole number from 1024 to 65526.');
-  }
+  const port = wholeNumber('port', typed, 1024, 65526);
   const running = await findRunning();
   if (running) throw new Problem(`Akoma is already running at ${running.env.AKOMA_APP_URL}.`);
 
