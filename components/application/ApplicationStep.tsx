@@ -26,7 +26,7 @@ export function ApplicationStep({ step, answers }: { step: Step; answers: Answer
     step,
     answers,
     onChange: changeDraft,
-    onDone: next ? () => router.push(`/application/${next}`) : submit,
+    onDone: next ? () => router.navigate(`/application/${next}`) : submit,
   });
   useFocusEffect(useCallback(() => changeDraft({ step: index }), [index]));
 

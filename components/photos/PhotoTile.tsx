@@ -1,9 +1,9 @@
 import Clock from 'lucide-react-native/icons/clock';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { Photo } from '@/components/media/Photo';
 import { Pill } from '@/components/ui/Pill';
 import { Touchable } from '@/components/ui/Touchable';
-import { radius, space } from '@/constants/theme';
+import { radius } from '@/constants/theme';
 import type { PhotoRef } from '@/domain/photos';
 import { useMyProfile } from '@/hooks/session/useMyProfile';
 import { t } from '@/i18n';
@@ -14,11 +14,15 @@ interface PhotoTileProps {
   onPress: () => void;
 }
 
+const ROOM_FOR_AN_ICON = 390;
+
 /** One of the signed-in person's own photos. */
 export function PhotoTile({ photo, index, onPress }: PhotoTileProps) {
+  const { width, fontScale } = useWindowDimensions();
+  const icon = width / fontScale >= ROOM_FOR_AN_ICON ? Clock : undefined;
   const inReview = useMyProfile().data?.pending?.some(({ value }) => value === photo.key);
   const mark = inReview
-    ? { icon: Clock, label: t('photos.inReview') }
+    ? { icon, label: t('photos.inReview') }
     : index === 0 && { label: t('photos.main') };
   const name = t('photos.numbered', { number: index + 1 });
   return (
@@ -37,7 +41,7 @@ const styles = StyleSheet.create({
   tile: {
     flex: 1,
     justifyContent: 'flex-end',
-    padding: space.sm,
+    padding: 6,
     overflow: 'hidden',
     borderRadius: radius.md,
   },

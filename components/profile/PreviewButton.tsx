@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { MemberCard } from '@/components/member/MemberCard';
 import { ProfileDetails } from '@/components/member/ProfileDetails';
 import { Button, type ButtonProps } from '@/components/ui/Button';
@@ -9,9 +9,12 @@ import type { Card } from '@/domain/member/card';
 import { t } from '@/i18n';
 
 const VIEWS = ['card', 'whole'] as const;
+const TALLEST_CARD = 600;
+const HEIGHT_OF_THE_REST = 200;
 
 /** Shows a person their own card with the very parts that other members see it in. */
 export function PreviewButton({ card, size }: { card: Card; size?: ButtonProps['size'] }) {
+  const { height } = useWindowDimensions();
   const [open, setOpen] = useState(false);
   const [view, setView] = useState<(typeof VIEWS)[number]>('card');
   return (
@@ -29,7 +32,7 @@ export function PreviewButton({ card, size }: { card: Card; size?: ButtonProps['
           onChange={setView}
         />
         {view === 'card' ? (
-          <View style={styles.card}>
+          <View style={{ height: Math.min(TALLEST_CARD, height - HEIGHT_OF_THE_REST) }}>
             <MemberCard card={card} onOpen={() => setView('whole')} />
           </View>
         ) : (
@@ -39,7 +42,3 @@ export function PreviewButton({ card, size }: { card: Card; size?: ButtonProps['
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  card: { aspectRatio: 3 / 5 },
-});

@@ -17,7 +17,7 @@ export function WaysIn() {
       <Button
         icon={Smartphone}
         label={t('signIn.welcome.phone')}
-        onPress={() => router.push('/phone')}
+        onPress={() => router.navigate('/phone')}
       />
       {apple.available && <AppleButton loading={apple.busy} onPress={apple.start} />}
       <Touchable role="link" onPress={() => router.push('/about/values')} style={styles.values}>

@@ -13,6 +13,7 @@ import { feature } from '../core/feature';
 import { operation, requireAccess } from '../core/operation';
 import { requireProvider } from '../core/server';
 import { discardPhotos, photos, signPhotos } from './photos';
+import { discardUnused, USE_CHECKED_AFTER } from './unused';
 import { viewableKeys } from './viewing';
 
 const startUpload = operation({
@@ -33,7 +34,15 @@ const startUpload = operation({
     const target = await requireProvider(server, 'media').signUpload(key, limits);
     await photos(server)
       .doc(key)
-      .set({ key, ownerId: caller.id, purpose, createdAt, recipientId: null, evidence: false });
+      .set({
+        key,
+        ownerId: caller.id,
+        purpose,
+        createdAt,
+        recipientId: null,
+        evidence: false,
+        checkAt: purpose === 'profile' ? createdAt + USE_CHECKED_AFTER : null,
+      });
     return { key, target };
   },
 });
@@ -49,4 +58,5 @@ const urls = operation({
 export const media = feature({
   operations: { 'media.startUpload': startUpload, 'media.urls': urls },
   jobs: [discardPhotos],
+  tidy: [discardUnused],
 });

@@ -5,6 +5,7 @@ import { refuse } from '@/domain/errors';
 import { listingOf, type Member } from '@/domain/member/listing';
 import { searchKeysOf } from '@/domain/moderation/search';
 import { readAll, writeChange } from '../core/firestore';
+import { bumpRevision } from '../core/revisions';
 import type { Server } from '../core/server';
 import { placeInRosters } from '../discover/rosters';
 import { followPlan } from '../incognito/lapse';
@@ -50,12 +51,18 @@ export async function saveMember(
     tier: tierAt(after.entitlement, server.now()),
     searchKeys: searchKeysOf(after.profile?.firstName ?? ''),
   };
+  // A profile's changes wait for the committee only while its owner is a member.
+  const profile =
+    !listed && after.profile?.pendingSince
+      ? { ...after.profile, pendingSince: null }
+      : after.profile;
+  if (profile !== after.profile) bumpRevision(server, transaction, 'profileChanges');
 
   writeChange(transaction, users(server).doc(id), before.user, user);
-  writeChange(transaction, profiles(server).doc(id), before.profile, after.profile);
+  writeChange(transaction, profiles(server).doc(id), before.profile, profile);
   writeChange(transaction, entitlements(server).doc(id), before.entitlement, after.entitlement);
   writeChange(transaction, listings(server).doc(id), listedBefore, listed);
-  return { ...after, user };
+  return { ...after, user, profile };
 }
 
 /** Changes one member in a transaction. `change` returns the parts to replace, and may be run again. */

@@ -6,6 +6,7 @@ import type { Queue } from '@/domain/staff/queues';
 import { operation } from '../core/operation';
 import type { Server } from '../core/server';
 import { openReports } from '../reports/queue';
+import { pendingChanges } from '../profile/queue';
 import { pendingApplications } from '../review/queue';
 import { countOf } from './count';
 
@@ -15,6 +16,7 @@ const QUEUES: {
   waiting(server: Server, staffId: string): Query<unknown>;
 }[] = [
   { name: 'applications', access: 'reviewer', waiting: pendingApplications },
+  { name: 'profileChanges', access: 'reviewer', waiting: pendingChanges },
   { name: 'reports', access: 'moderator', waiting: openReports },
 ];
 

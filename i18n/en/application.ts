@@ -6,7 +6,7 @@ export const text = {
     name: {
       label: 'First name',
       title: 'What should we call you?',
-      hint: 'The name you go by. Members never see a last name.',
+      hint: 'Just the first name that you go by.',
     },
     birthdate: {
       label: 'Birthdate',
@@ -62,7 +62,7 @@ export const text = {
   },
   pronouns: 'Pronouns (optional)',
   genderWords: 'In your own words (optional)',
-  genderWordsHint: 'Your profile shows these words in place of the choice above.',
+  genderWordsHint: 'Shown on your profile in place of the choice above.',
   toGo_one: '1 more character to go',
   toGo_other: '{{count}} more characters to go',
   prompts: {
@@ -71,7 +71,7 @@ export const text = {
     changeNamed: 'Change the prompt “{{prompt}}”',
     placeholder: 'Your answer',
   },
-  agreement: 'By submitting, you accept our four values and the terms.',
+  agreement: 'By submitting, you accept our values and terms.',
   pages: { values: 'Our values', terms: 'Terms', privacy: 'Privacy' },
   submit: 'Submit',
   overview: {

@@ -1,5 +1,7 @@
 import { expect, test } from 'vitest';
-import { HOUR, MINUTE } from '@/domain/time';
+import { DAY, HOUR, MINUTE } from '@/domain/time';
+import { drafts } from '@/functions/application/collections';
+import { sweep } from '@/functions/jobs/runner';
 import { changePair } from '@/functions/pairs/change';
 import { peopleOn } from '../support/people';
 import { createTestServer } from '../support/server';
@@ -41,4 +43,20 @@ test('past an hourly limit the refusal names it, and the next hour starts afresh
   await expect(upload(person)).rejects.toThrow('You can do that 200 times an hour.');
   server.clock.now += HOUR;
   expect(await upload(person)).toHaveLength(36);
+});
+
+test('the sweep erases profile photos that were uploaded and then left out', async () => {
+  const [member, applicant] = [await createMember(), await createApplicant()];
+  const [inReview, drafted] = [await upload(member), await upload(applicant)];
+  const unused = [await upload(member), await upload(applicant)];
+  const submitted = [...member.profile.photoKeys, inReview, ...applicant.profile.photoKeys];
+  await member.call('profile.edit', { photoKeys: submitted.slice(0, 3) });
+  const storedAfterAWeek = async (photoKeys) => {
+    await drafts(server).doc(applicant.id).set({ photoKeys });
+    server.clock.now += 7 * DAY;
+    await sweep(server);
+    return [...submitted, drafted, ...unused].filter((key) => server.files.has(key));
+  };
+  expect(await storedAfterAWeek([drafted])).toEqual([...submitted, drafted]);
+  expect(await storedAfterAWeek([])).toEqual(submitted);
 });

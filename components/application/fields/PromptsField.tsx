@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type TextInput } from 'react-native';
 import { EmptySlot } from '@/components/application/EmptySlot';
 import { ActionSheet } from '@/components/ui/ActionSheet';
 import { FieldError } from '@/components/ui/FieldError';
@@ -12,6 +12,9 @@ import { PROMPT_IDS } from '@/domain/profile/prompts';
 import type { StepForm } from '@/hooks/application/useStepForm';
 import { t } from '@/i18n';
 
+// Brings a refused answer into view, since the three may not fit on the screen.
+const focus = (input: TextInput | null) => input?.focus();
+
 export function PromptsField({ answers: { prompts }, change, errorAt }: StepForm) {
   const [choosing, setChoosing] = useState({ open: false, index: -1 });
   const choose = (index: number) => setChoosing({ open: true, index });
@@ -23,6 +26,7 @@ export function PromptsField({ answers: { prompts }, change, errorAt }: StepForm
     <>
       {prompts.map(({ q, a }, index) => {
         const prompt = t(`member.prompts.${q}`);
+        const error = errorAt(`prompts.${index}.a`);
         return (
           <View key={q}>
             <View style={styles.heading}>
@@ -43,13 +47,15 @@ export function PromptsField({ answers: { prompts }, change, errorAt }: StepForm
               label={prompt}
               placeholder={t('application.prompts.placeholder')}
               limit={LIMITS.answer}
-              error={errorAt(`prompts.${index}.a`)}
+              error={error}
+              ref={error ? focus : undefined}
               value={a}
               onChangeText={(text) => put(index, { q, a: text })}
             />
           </View>
         );
       })}
+      <FieldError message={errorAt('prompts')} />
       {Array.from({ length: LIMITS.prompts - prompts.length }, (_, index) => (
         <EmptySlot
           key={prompts.length + index}
@@ -57,7 +63,6 @@ export function PromptsField({ answers: { prompts }, change, errorAt }: StepForm
           onPress={() => choose(prompts.length)}
         />
       ))}
-      <FieldError message={errorAt('prompts')} />
       <ActionSheet
         visible={choosing.open}
         title={t('application.prompts.choose')}

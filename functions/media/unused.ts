@@ -1,0 +1,39 @@
+import { heldPhotoKeys } from '@/domain/profile/changes';
+import { DAY } from '@/domain/time';
+import { applications, drafts } from '../application/collections';
+import { pagesOf, readAll } from '../core/firestore';
+import type { Server } from '../core/server';
+import { readMember } from '../members/save';
+import { discardPhotos, photos, type Photo } from './photos';
+
+export const USE_CHECKED_AFTER = 7 * DAY;
+
+async function holderOf(server: Server, { key, ownerId }: Photo) {
+  const { user, profile } = (await readMember(server, ownerId)) ?? {};
+  const inProfile = profile && heldPhotoKeys(profile).includes(key);
+  if (user?.status === 'accepted') return inProfile ? 'member' : null;
+  const [draft, application] = await readAll(server.db, [
+    drafts(server).doc(ownerId),
+    applications(server).doc(user?.applicationId ?? ownerId),
+  ]);
+  const elsewhere = [draft, application?.previous?.content];
+  return inProfile || elsewhere.some((held) => held?.photoKeys?.includes(key)) ? 'applicant' : null;
+}
+
+/** Erases profile photos that were uploaded and then left out. */
+export async function discardUnused(server: Server): Promise<void> {
+  const now = server.now();
+  for await (const page of pagesOf(photos(server).where('checkAt', '<=', now).orderBy('checkAt'))) {
+    const batch = server.db.batch();
+    const holders = await Promise.all(page.map((photo) => holderOf(server, photo.data())));
+    // A member's own edit erases what it drops, so only an applicant's photo needs another look.
+    page.forEach(({ ref }, index) =>
+      batch.update(ref, {
+        checkAt: holders[index] === 'applicant' ? now + USE_CHECKED_AFTER : null,
+      }),
+    );
+    const keys = page.filter((_, index) => !holders[index]).map(({ id }) => id);
+    if (keys.length > 0) discardPhotos.enqueue(server, batch, { keys });
+    await batch.commit();
+  }
+}
