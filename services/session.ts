@@ -25,7 +25,9 @@ async function switchTo(userId: string | null): Promise<void> {
 
 /** Opens the last account from the device at once: Firebase confirms it only after a round trip. */
 export function startSession(): void {
-  let switching = lastOwner().then(switchTo).catch(reportError);
+  let switching = lastOwner()
+    .then((userId) => (userId ? switchTo(userId) : undefined))
+    .catch(reportError);
   onAuthStateChanged(auth, (user) => {
     switching = switching.then(() => switchTo(user?.uid ?? null)).catch(reportError);
   });
