@@ -16,6 +16,7 @@ import { useCard } from '@/hooks/member/useCards';
 import type { NamedMember } from '@/hooks/safety/block';
 import { useMe } from '@/hooks/session/useMe';
 import { useNow } from '@/hooks/session/useNow';
+import { makeStyles } from '@/hooks/ui/makeStyles';
 
 interface ChatProps {
   match: Match;
@@ -23,6 +24,7 @@ interface ChatProps {
 }
 
 export function Chat({ match, onReport }: ChatProps) {
+  const styles = useStyles();
   const partnerId = partnerIn(match, useMe().id);
   const { data: card, isLoading } = useCard(partnerId);
   const { messages, earlier } = useThread(match);
@@ -46,6 +48,7 @@ export function Chat({ match, onReport }: ChatProps) {
   return (
     <Screen
       padded={false}
+      contentStyle={styles.body}
       header={
         <ChatHeader
           match={match}
@@ -73,3 +76,7 @@ export function Chat({ match, onReport }: ChatProps) {
     </Screen>
   );
 }
+
+const useStyles = makeStyles(({ colors }) => ({
+  body: { paddingTop: 0, borderTopWidth: 1, borderColor: colors.border },
+}));

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import HeartOff from 'lucide-react-native/icons/heart-off';
 import User from 'lucide-react-native/icons/user-round';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { dateOf, nameOn } from '@/components/chat/wording';
 import { Avatar } from '@/components/media/Avatar';
 import { SafetyButton } from '@/components/safety/SafetyButton';
@@ -26,10 +26,13 @@ interface ChatHeaderProps {
   onReport: (member: NamedMember) => void;
 }
 
+const FULL_MONTH_FROM = 390;
+
 export function ChatHeader({ match, card, isCardLoading, now, onReport }: ChatHeaderProps) {
   const id = partnerIn(match, useMe().id);
   const name = nameOn(card);
   const member = { id, firstName: name };
+  const month = useWindowDimensions().width < FULL_MONTH_FROM ? 'MMM' : 'MMMM';
   const unmatch = useUnmatch(match.id, name);
   const openProfile = () => router.push(`/member/${id}`);
 
@@ -68,7 +71,7 @@ export function ChatHeader({ match, card, isCardLoading, now, onReport }: ChatHe
             </Text>
           )}
           <Text variant="caption" tone="muted" numberOfLines={1} maxFontSizeMultiplier={1.4}>
-            {t('chat.matchedOn', { date: dateOf(match.createdAt, now) })}
+            {t('chat.matchedOn', { date: dateOf(match.createdAt, now, month) })}
           </Text>
         </View>
       </Touchable>

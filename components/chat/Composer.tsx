@@ -39,7 +39,7 @@ export function Composer({ matchId, name = '', input }: ComposerProps) {
     <>
       {quote && (
         <Attachment removeLabel={t('chat.composer.removeQuote')} onRemove={composer.removeQuote}>
-          <QuotedPrompt quote={quote} numberOfLines={2} style={styles.fill} />
+          <QuotedPrompt quote={quote} numberOfLines={photo ? 1 : 2} style={styles.fill} />
         </Attachment>
       )}
       {photo && (
@@ -64,7 +64,7 @@ export function Composer({ matchId, name = '', input }: ComposerProps) {
           hideLabel
           multiline
           minLines={1}
-          maxLines={5}
+          maxLines={quote || photo ? 3 : 5}
           label={label}
           placeholder={name.length > LONGEST_NAME_SHOWN ? t('chat.composer.shortLabel') : label}
           value={text}

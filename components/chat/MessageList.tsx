@@ -14,6 +14,7 @@ import { space } from '@/constants/theme';
 import type { Message } from '@/domain/chat/records';
 import type { Bubble, Row } from '@/domain/chat/rows';
 import type { PhotoRef } from '@/domain/photos';
+import { useAnnouncement } from '@/hooks/chat/useAnnouncement';
 import { useChatScroll } from '@/hooks/chat/useChatScroll';
 import { useReceipts } from '@/hooks/chat/useReceipts';
 import type { Earlier } from '@/hooks/chat/useThread';
@@ -41,6 +42,7 @@ export function MessageList(props: MessageListProps) {
   const [viewed, setViewed] = useState<PhotoRef | null>(null);
   const seen = received.filter(({ seq }) => seq <= seenSeq);
   useReceipts(matchId, viewed ? undefined : seen.at(-1));
+  useAnnouncement(name, received.at(-1));
 
   function draw(row: Row) {
     if (row.kind === 'typing') return <TypingBubble name={name} />;

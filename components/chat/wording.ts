@@ -4,6 +4,7 @@ import type { Card } from '@/domain/member/card';
 import { t } from '@/i18n';
 
 const WEEK = 7;
+const HALF_YEAR = 183;
 
 const daysBetween = (at: number, now: number) =>
   moment(now).startOf('day').diff(moment(at).startOf('day'), 'days');
@@ -14,7 +15,7 @@ export const timeOf = (at: number) =>
   moment(at).format(getCalendars()[0].uses24hourClock ? 'H:mm' : 'LT');
 
 export function dateOf(at: number, now: number, month = 'MMMM'): string {
-  return moment(at).format(moment(at).isSame(now, 'year') ? `${month} D` : `${month} D, YYYY`);
+  return moment(at).format(daysBetween(at, now) < HALF_YEAR ? `${month} D` : `${month} D, YYYY`);
 }
 
 /** "Today", "Yesterday", a weekday, or else the date. */

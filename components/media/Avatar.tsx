@@ -24,7 +24,7 @@ export function Avatar({ photo, size = 56, ring, icon = User }: AvatarProps) {
     <View aria-hidden style={[{ width: size, height: size }, ring && styles.ring]}>
       <View style={styles.circle}>
         {photo ? (
-          <Photo photo={photo} contentPosition={FACE} />
+          <Photo photo={photo} contentPosition={FACE} style={styles.closeUp} />
         ) : (
           <Icon icon={icon} size={size / 2} tone="accent" />
         )}
@@ -35,6 +35,7 @@ export function Avatar({ photo, size = 56, ring, icon = User }: AvatarProps) {
 
 const useStyles = makeStyles(({ colors }) => ({
   ring: { padding: 2, borderWidth: 2, borderRadius: radius.pill, borderColor: colors.primary },
+  closeUp: { width: '100%', height: '100%', transform: [{ scale: 1.35 }] },
   circle: {
     flex: 1,
     alignItems: 'center',

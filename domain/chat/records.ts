@@ -1,6 +1,6 @@
 import type { PromptAnswer } from '../profile/profile';
 
-/** `channels/{channelId}/messages/{id}` */
+/** `channels/{channelId}/messages/{id}`. A member's are found through their matches' `userIds`. */
 export interface Message {
   id: string;
   /** The message's place in its chat, from 1. The server gives it, so both people see one order. */

@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import { t } from '@/i18n';
+import { PHOTO_LIMITS } from '../photos';
 import { PROMPT_IDS } from '../profile/prompts';
 import { idSchema, paragraphsSchema } from '../schemas';
 
@@ -16,7 +17,9 @@ export const sendSchema = z
     id: idSchema,
     matchId: matchIdSchema,
     text: messageTextSchema(true).default(''),
-    photo: z.object({ key: idSchema, aspect: z.number().positive() }).optional(),
+    photo: z
+      .object({ key: idSchema, aspect: z.number().positive().max(PHOTO_LIMITS.storedPixels) })
+      .optional(),
     /** The recipient's prompt that the message answers. */
     prompt: z.enum(PROMPT_IDS).optional(),
   })
