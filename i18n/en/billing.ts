@@ -34,7 +34,7 @@ export const text = {
     lounge: { title: 'Step into the Lounge', subtitle: WITH_VIP },
     upgrade: { title: 'Choose your plan', subtitle: 'Chat with matches is always free.' },
   },
-  allowanceReturns: 'You get {{count}} more at {{time}}, {{wait}}.',
+  allowanceReturns: 'You get {{count}} more {{wait}}, at {{time}}.',
   midnight: 'midnight',
   comparison: {
     label: 'What each plan gives',
@@ -52,14 +52,14 @@ export const text = {
   paywall: {
     tier: 'Plan',
     period: 'Billing period',
-    perMonth: '{{price}} a month',
+    perMonth: '{{price}} a\u00a0month',
     saving: 'Save {{percent}}%',
     fallsShort: 'Incognito and the Gentry Lounge come only with VIP.',
     yourPlan: 'Your plan',
     buy: {
       join: 'Join {{tier}} for {{price}}',
       upgrade: 'Upgrade to {{tier}} for {{price}}',
-      switch: 'Switch for {{price}}',
+      switch: 'Switch to {{tier}} for {{price}}',
     },
     starts: {
       join: 'Renews {{every}} until you cancel.',
