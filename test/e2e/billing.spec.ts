@@ -80,8 +80,8 @@ test('a purchase paid as the app died is granted at the next start, to that acco
   await press(page, /^Join Deluxe/);
   await press(page, 'Subscribe');
   await shown(page, 'Your payment went through, but we couldn’t start your plan yet.');
-  await page.close();
   expect((await buyer.read()).entitlement).toBeNull();
+  await page.close();
 
   const restarted = await page.context().newPage();
   await restarted.goto('/settings/subscription');
