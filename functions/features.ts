@@ -1,5 +1,5 @@
 import type * as z from 'zod';
-import { account } from './account';
+import { accountOver } from './account';
 import { ads } from './ads';
 import { application } from './application';
 import { billing } from './billing';
@@ -21,8 +21,7 @@ import { safety } from './safety';
 import { signIn } from './signIn';
 import { staff } from './staff';
 
-export const features = [
-  account,
+const others = [
   ads,
   application,
   billing,
@@ -44,6 +43,9 @@ export const features = [
   signIn,
   staff,
 ];
+const account = accountOver(others);
+
+export const features = [account, ...others];
 
 export const operations = {
   ...account.operations,

@@ -13,7 +13,7 @@ import { audit } from '../staff/audit';
 
 const CARDS_IN_ROTATION = 20;
 
-const sponsorCards = collection<Ad>('ads');
+export const sponsorCards = collection<Ad>('ads');
 
 async function cardOf(server: Server, ad: Ad): Promise<SponsorCard> {
   const { id, sponsor, headline, body, url, photoKey } = ad;

@@ -9,6 +9,7 @@ import { readAll, readQuery } from '../core/firestore';
 import { operation, type Caller } from '../core/operation';
 import { requireProvider, type Server } from '../core/server';
 import { entitlements } from '../members/collections';
+import { personalData } from './personalData';
 import { purchasesOf } from './purchases';
 import { recordPurchase } from './record';
 import { warnOfEndingPlans } from './warnings';
@@ -98,4 +99,5 @@ const restore = operation({
 export const billing = feature({
   operations: { 'billing.check': check, 'billing.claim': claim, 'billing.restore': restore },
   tidy: [warnOfEndingPlans],
+  personalData,
 });

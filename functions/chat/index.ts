@@ -4,6 +4,7 @@ import { feature } from '../core/feature';
 import { operation } from '../core/operation';
 import { changePair } from '../pairs/change';
 import { requirePartner } from './access';
+import { personalData } from './personalData';
 import { read } from './read';
 import { send } from './send';
 
@@ -18,4 +19,5 @@ const unmatch = operation({
 
 export const chat = feature({
   operations: { 'chat.send': send, 'chat.read': read, 'chat.unmatch': unmatch },
+  personalData,
 });

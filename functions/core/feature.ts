@@ -1,5 +1,6 @@
 import type { JobKind } from '../jobs/queue';
 import type { Operation } from './operation';
+import type { PersonalData } from './personalData';
 import type { Server } from './server';
 
 export interface Feature<Operations> {
@@ -7,6 +8,7 @@ export interface Feature<Operations> {
   jobs?: JobKind[];
   /** Run by every sweep, to clear or settle what has expired. */
   tidy?: ((server: Server) => Promise<void>)[];
+  personalData?: PersonalData;
 }
 
 export function feature<Operations extends Record<string, Operation>>(

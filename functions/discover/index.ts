@@ -6,6 +6,7 @@ import { operation } from '../core/operation';
 import { changeMember } from '../members/save';
 import { cityCentre } from '../places/cities';
 import { page } from './page';
+import { personalData } from './personalData';
 import { rewind } from './rewind';
 import { swipe } from './swipe';
 
@@ -41,4 +42,5 @@ export const discover = feature({
     'discover.saveFilters': saveFilters,
     'discover.visit': visit,
   },
+  personalData,
 });

@@ -3,6 +3,7 @@ import { announceReply } from './announce';
 import { deletePost } from './erase';
 import { appreciate, follow } from './marks';
 import { listMutes, mute, unmute } from './mutes';
+import { personalData } from './personalData';
 import { listThreads, openThread } from './read';
 import { report } from './report';
 import { oversee, setFlag, takeDown } from './staff';
@@ -29,4 +30,5 @@ export const lounge = feature({
     'lounge.takeDown': takeDown,
   },
   jobs: [announceReply, withdrawFromLounge],
+  personalData,
 });

@@ -12,6 +12,7 @@ import { idSchema } from '@/domain/schemas';
 import { feature } from '../core/feature';
 import { operation, requireAccess } from '../core/operation';
 import { requireProvider } from '../core/server';
+import { personalData } from './personalData';
 import { discardPhotos, photos, signPhotos } from './photos';
 import { discardUnused, USE_CHECKED_AFTER } from './unused';
 import { viewableKeys } from './viewing';
@@ -41,7 +42,7 @@ const startUpload = operation({
         createdAt,
         recipientId: null,
         evidence: false,
-        checkAt: purpose === 'profile' ? createdAt + USE_CHECKED_AFTER : null,
+        checkAt: purpose === 'selfie' ? null : createdAt + USE_CHECKED_AFTER,
       });
     return { key, target };
   },
@@ -59,4 +60,5 @@ export const media = feature({
   operations: { 'media.startUpload': startUpload, 'media.urls': urls },
   jobs: [discardPhotos],
   tidy: [discardUnused],
+  personalData,
 });

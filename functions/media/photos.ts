@@ -14,7 +14,7 @@ export interface Photo {
   recipientId: string | null;
   /** A report holds it, so it outlives its owner's wish to delete it. */
   evidence: boolean;
-  /** For a profile photo, when the sweep next asks whether anything uses it. */
+  /** When the sweep next asks whether anything uses it. */
   checkAt?: number | null;
   /** By the committee. No member may see it or use it again. */
   takenDown?: true;

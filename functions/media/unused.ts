@@ -1,5 +1,6 @@
 import { heldPhotoKeys } from '@/domain/profile/changes';
 import { DAY } from '@/domain/time';
+import { sponsorCards } from '../ads';
 import { applications, drafts } from '../application/collections';
 import { pagesOf, readAll } from '../core/firestore';
 import type { Server } from '../core/server';
@@ -8,7 +9,12 @@ import { discardPhotos, photos, type Photo } from './photos';
 
 export const USE_CHECKED_AFTER = 7 * DAY;
 
-async function holderOf(server: Server, { key, ownerId }: Photo) {
+async function holderOf(server: Server, { key, ownerId, purpose, recipientId }: Photo) {
+  if (purpose === 'chat') return recipientId ? 'chat' : null;
+  if (purpose === 'ad') {
+    const cards = await sponsorCards(server).where('photoKey', '==', key).limit(1).get();
+    return cards.empty ? null : 'ad';
+  }
   const { user, profile } = (await readMember(server, ownerId)) ?? {};
   const inProfile = profile && heldPhotoKeys(profile).includes(key);
   if (user?.status === 'accepted') return inProfile ? 'member' : null;
@@ -20,7 +26,7 @@ async function holderOf(server: Server, { key, ownerId }: Photo) {
   return inProfile || elsewhere.some((held) => held?.photoKeys?.includes(key)) ? 'applicant' : null;
 }
 
-/** Erases profile photos that were uploaded and then left out. */
+/** Erases photos that were uploaded and then left out, or never sent. */
 export async function discardUnused(server: Server): Promise<void> {
   const now = server.now();
   for await (const page of pagesOf(photos(server).where('checkAt', '<=', now).orderBy('checkAt'))) {

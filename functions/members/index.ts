@@ -9,6 +9,7 @@ import { feature } from '../core/feature';
 import { operation } from '../core/operation';
 import { partWays } from '../pairs/partWays';
 import { readVisible, signedCard } from './encounters';
+import { personalData } from './personalData';
 import { changeMember } from './save';
 
 /** Leaves out, without a word, whoever the caller may not see. */
@@ -58,4 +59,5 @@ export const members = feature({
     'members.finishIntro': finishIntro,
   },
   jobs: [partWays],
+  personalData,
 });

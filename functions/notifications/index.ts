@@ -3,6 +3,7 @@ import { feature } from '../core/feature';
 import { operation } from '../core/operation';
 import { keyedHash, requireProvider, type Server } from '../core/server';
 import { devices, sendPush } from './notify';
+import { personalData } from './personalData';
 
 const tokenInput = z.object({ token: z.string().regex(/^[ -~]{1,4096}$/) });
 
@@ -31,4 +32,5 @@ const unregister = operation({
 export const notifications = feature({
   operations: { 'notifications.register': register, 'notifications.unregister': unregister },
   jobs: [sendPush],
+  personalData,
 });

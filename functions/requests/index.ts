@@ -6,6 +6,7 @@ import { operation } from '../core/operation';
 import { requireVisible } from '../members/encounters';
 import { approach } from '../pairs/approach';
 import { changePair } from '../pairs/change';
+import { personalData } from './personalData';
 import { send } from './send';
 
 const senderInput = z.object({ fromId: idSchema });
@@ -32,4 +33,5 @@ const decline = operation({
 
 export const requests = feature({
   operations: { 'requests.send': send, 'requests.accept': accept, 'requests.decline': decline },
+  personalData,
 });

@@ -5,6 +5,7 @@ import { operation } from '../core/operation';
 import { block, blocked, unblock } from './blocks';
 import { fileReport } from './fileReport';
 import { eraseExpiredChats, pastMatches } from './pastMatches';
+import { personalData } from './personalData';
 
 const report = operation({
   access: 'member',
@@ -23,4 +24,5 @@ export const safety = feature({
     'safety.pastMatches': pastMatches,
   },
   tidy: [eraseExpiredChats],
+  personalData,
 });

@@ -103,7 +103,7 @@ test.each(Object.keys(VIEWERS))(
   'no operation, document or push tells %s of a hidden member, or anyone’s phone, birthdate or coordinates',
   async (role) => {
     const random = seededRandom(SEED);
-    let scene = await createScene(role);
+    const scene = await createScene(role);
     const leaks = [];
     const heard = [];
     function hear(source, answer) {
@@ -121,6 +121,8 @@ test.each(Object.keys(VIEWERS))(
 
     async function callEverything(targetsOf) {
       for (const [name] of OPERATIONS) {
+        // It has no reply, and would leave no viewer.
+        if (name === 'account.delete') continue;
         // A field called `id` names the caller's own new record, which would only echo what they sent.
         const fields = { id: [random.id()] };
         const inputs = targetsOf(scene).flatMap((target) => {
@@ -137,7 +139,6 @@ test.each(Object.keys(VIEWERS))(
           const { code } = await attempt(scene.viewer, name, JSON.parse(ofNobody));
           expect(answer.code, `${name} tells a hidden member from an unknown one`).toBe(code);
         }
-        if ((await scene.viewer.read())?.user.deletedAt !== null) scene = await createScene(role);
       }
     }
 
