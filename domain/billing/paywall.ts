@@ -7,7 +7,6 @@ export const PAYWALL_REASONS = [
   'likesYou',
   'secondChance',
   'city',
-  'ads',
   'incognito',
   'lounge',
   'upgrade',
