@@ -3,15 +3,17 @@ import { PreviewButton } from '@/components/profile/PreviewButton';
 import { Button, type ButtonProps } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
 import { space } from '@/constants/theme';
-import { previewOf, type Answers } from '@/domain/application/draft';
+import { previewOf } from '@/domain/application/check';
+import type { Answers } from '@/domain/application/draft';
 import { plainCard } from '@/domain/member/card';
+import { localToday } from '@/hooks/application/useStepForm';
 import { useMe } from '@/hooks/session/useMe';
 import { t } from '@/i18n';
 import { serverNow } from '@/services/clock';
 
 export function SubmitBar({ answers, ...button }: ButtonProps & { answers: Answers }) {
   const { id } = useMe();
-  const content = previewOf(answers);
+  const content = previewOf(answers, localToday());
   return (
     <>
       <Text variant="small" tone="muted" align="center">

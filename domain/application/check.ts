@@ -1,4 +1,5 @@
 import type * as z from 'zod';
+import type { ProfileContent } from '../profile/profile';
 import { adultBirthdateSchema, profileFormSchema, type ProfileForm } from '../profile/schema';
 import { check, type Checked } from '../schemas';
 import { paddedDate, type Answers } from './draft';
@@ -22,4 +23,11 @@ export function checkStep(
     STEP_FIELDS[step].map((field) => [field, true]),
   );
   return checkAnswers(schemaOn(today).pick(fields), answers);
+}
+
+/** The profile that these answers would make, with however many photos. Null until the rest is valid. */
+export function previewOf(answers: Answers, today: string): ProfileContent | null {
+  const { home, photoKeys } = answers;
+  const checked = checkAnswers(schemaOn(today).omit({ photoKeys: true }), answers);
+  return checked.ok && home ? { ...checked.value, ...home, photoKeys } : null;
 }

@@ -34,15 +34,3 @@ export function answersOf(profile: Profile): Answers {
 export function paddedDate(typed: string): string {
   return typed.replace(/-(\d)\b/g, '-0$1');
 }
-
-/** The profile that these answers would make. Null until they have a gender and a city. */
-export function previewOf({ gender, home, birthdate, ...rest }: Answers): ProfileContent | null {
-  if (!gender || !home) return null;
-  return {
-    ...rest,
-    gender,
-    birthdate: paddedDate(birthdate),
-    city: home.city,
-    region: home.region,
-  };
-}
