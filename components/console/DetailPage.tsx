@@ -1,7 +1,10 @@
 import { usePathname } from 'expo-router';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { Divider } from 'react-native-paper';
 import { ConsolePage, type ConsolePageProps } from '@/components/console/ConsolePage';
 import { Text } from '@/components/ui/Text';
+import { space } from '@/constants/theme';
 import { useIsWide } from '@/hooks/console/useIsWide';
 
 interface DetailPageProps extends Omit<ConsolePageProps, 'back'> {
@@ -9,8 +12,24 @@ interface DetailPageProps extends Omit<ConsolePageProps, 'back'> {
 }
 
 /** The detail half of a `ListDetail`. A phone's header has room only for the title and the way back. */
-export function DetailPage({ subtitle, badge, actions, children, ...page }: DetailPageProps) {
+export function DetailPage({
+  subtitle,
+  badge,
+  actions,
+  children,
+  footer,
+  ...rest
+}: DetailPageProps) {
   const list = usePathname();
+  const page = {
+    ...rest,
+    footer: footer && (
+      <>
+        <Divider bold style={styles.rule} />
+        {footer}
+      </>
+    ),
+  };
   if (useIsWide()) {
     return (
       <ConsolePage
@@ -36,3 +55,5 @@ export function DetailPage({ subtitle, badge, actions, children, ...page }: Deta
     </ConsolePage>
   );
 }
+
+const styles = StyleSheet.create({ rule: { marginTop: -space.md, marginBottom: space.xs } });

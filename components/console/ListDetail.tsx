@@ -1,30 +1,14 @@
-import { FlashList } from '@shopify/flash-list';
-import { Fragment, type ComponentProps, type ReactNode } from 'react';
+import { Fragment, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { ConsolePage } from '@/components/console/ConsolePage';
-import { EmptyState } from '@/components/ui/EmptyState';
-import { ListRow, type ListRowProps } from '@/components/ui/ListRow';
-import { QueryState } from '@/components/ui/QueryState';
-import { SkeletonRows } from '@/components/ui/SkeletonRows';
+import { SelectableList, type ListProps } from '@/components/console/SelectableList';
 import { Text } from '@/components/ui/Text';
-import { radius, space } from '@/constants/theme';
+import { space } from '@/constants/theme';
 import { useIsWide } from '@/hooks/console/useIsWide';
-import type { Selection } from '@/hooks/console/useSelection';
 import { makeStyles } from '@/hooks/ui/makeStyles';
 
-export const ROW_AVATAR = 44;
-
-interface ListProps<Item> {
-  /** As `usePages` returns it. */
-  pages: {
-    query: ComponentProps<typeof QueryState<{ items: Item[] }>>['query'];
-    loadMore?: () => void;
-  };
-  selection: Selection<Item>;
-  empty: ComponentProps<typeof EmptyState>;
-  row: (item: Item) => Pick<ListRowProps, 'title' | 'subtitle' | 'icon' | 'leading' | 'trailing'>;
-}
+export { ROW_AVATAR } from '@/components/console/SelectableList';
 
 interface ListDetailProps<Item> extends ListProps<Item> {
   title: string;
@@ -49,7 +33,7 @@ export function ListDetail<Item extends { id: string }>(props: ListDetailProps<I
       detail ?? (
         <ConsolePage title={title} subtitle={subtitle} actions={actions}>
           {above}
-          <List {...list} />
+          <SelectableList {...list} />
         </ConsolePage>
       )
     );
@@ -69,45 +53,10 @@ export function ListDetail<Item extends { id: string }>(props: ListDetailProps<I
           {actions}
         </View>
         {above}
-        <List {...list} />
+        <SelectableList {...list} />
       </SafeAreaView>
       {detail}
     </View>
-  );
-}
-
-function List<Item extends { id: string }>({ pages, selection, empty, row }: ListProps<Item>) {
-  const styles = useStyles();
-  const wide = useIsWide();
-  const renderItem = ({ item }: { item: Item }) => {
-    const current = item.id === selection.selected?.id;
-    return (
-      <ListRow
-        {...row(item)}
-        chevron={!wide}
-        aria-current={current}
-        onPress={() => selection.select(item)}
-        style={[styles.row, wide && styles.inset, current && styles.current]}
-      />
-    );
-  };
-  return (
-    <QueryState query={pages.query} skeleton={<SkeletonRows avatar={ROW_AVATAR} />}>
-      {({ items }) =>
-        items.length === 0 ? (
-          <EmptyState {...empty} />
-        ) : (
-          <FlashList
-            data={items}
-            keyExtractor={({ id }) => id}
-            renderItem={renderItem}
-            onEndReached={pages.loadMore}
-            maintainVisibleContentPosition={{ disabled: true }}
-            keyboardShouldPersistTaps="handled"
-          />
-        )
-      }
-    </QueryState>
   );
 }
 
@@ -124,7 +73,4 @@ const useStyles = makeStyles(({ colors }) => ({
   },
   header: { flexDirection: 'row', alignItems: 'center', gap: space.sm, paddingLeft: 10 },
   fill: { flex: 1 },
-  row: { marginBottom: space.xs, borderRadius: radius.md, outlineOffset: -2 },
-  inset: { paddingHorizontal: 10 },
-  current: { backgroundColor: colors.accentTint },
 }));

@@ -16,6 +16,7 @@ import { IconTile } from '@/components/ui/IconTile';
 import { Text } from '@/components/ui/Text';
 import { space } from '@/constants/theme';
 import type { HistoryLine } from '@/domain/moderation/history';
+import { useIsWide } from '@/hooks/console/useIsWide';
 import type { Tint } from '@/hooks/ui/useTint';
 import { t } from '@/i18n';
 
@@ -44,16 +45,21 @@ const MARKS: Partial<Record<HistoryLine['event'], [LucideIcon, Tint]>> = {
 
 /** `about` names the person, where a list is of more than one. */
 export function HistoryRow({ line, about }: { line: HistoryLine; about?: string | null }) {
+  const wide = useIsWide();
   const [icon, tone] = MARKS[line.event] ?? [ScrollText, 'neutral'];
   const by = line.actorName && t('moderation.history.by', { name: line.actorName });
   return (
     <View role="listitem" style={styles.row}>
       <IconTile icon={icon} tone={tone} />
       <View style={styles.words}>
-        <Text variant="bodyStrong">{dotted(t(`moderation.events.${line.event}`), about)}</Text>
-        <Text variant="caption" tone="muted">
-          {dotted(moment(line.at).format('lll'), by)}
-        </Text>
+        <View style={wide && styles.across}>
+          <Text variant="bodyStrong" style={styles.title}>
+            {dotted(t(`moderation.events.${line.event}`), about)}
+          </Text>
+          <Text variant="caption" tone="muted">
+            {dotted(moment(line.at).format('lll'), by)}
+          </Text>
+        </View>
         {line.note ? <Text selectable>{line.note}</Text> : null}
       </View>
     </View>
@@ -62,5 +68,12 @@ export function HistoryRow({ line, about }: { line: HistoryLine; about?: string 
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: space.md, paddingVertical: space.md },
-  words: { flex: 1, gap: 2 },
+  words: { flex: 1, justifyContent: 'center', gap: 2 },
+  across: {
+    flexDirection: 'row',
+    alignItems: 'baseline',
+    justifyContent: 'space-between',
+    gap: space.lg,
+  },
+  title: { flexShrink: 1 },
 });

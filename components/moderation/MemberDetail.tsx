@@ -40,8 +40,8 @@ export function MemberDetail({ member }: { member: MemberRecord }) {
       }
       footer={isRemovable && content && <Removal userId={id} name={content.firstName} />}
     >
-      {content && <ProfileReview content={content} photos={photos} />}
       <MemberHistory userId={id} />
+      {content && <ProfileReview content={content} photos={photos} />}
     </DetailPage>
   );
 }

@@ -1,5 +1,4 @@
-import { StyleSheet } from 'react-native';
-import { Tiles } from '@/components/console/Tiles';
+import { Divider } from 'react-native-paper';
 import { HistoryList } from '@/components/moderation/HistoryList';
 import { Changes } from '@/components/review/Changes';
 import { Card } from '@/components/ui/Card';
@@ -18,23 +17,18 @@ export function Background({
     <>
       {history.length > 0 && <HistoryList lines={history.map(fromEarlierAccount).reverse()} />}
       {previous && (
-        <Tiles minWidth={280}>
-          <Card style={styles.card}>
-            <Text variant="overline" tone="gold">
-              {t('review.earlierNote')}
-            </Text>
-            <Text>{previous.note}</Text>
-          </Card>
-          <Card style={styles.card}>
-            <Text variant="overline" tone="accent">
-              {t('review.changes.title')}
-            </Text>
-            <Changes before={previous.content} after={content} />
-          </Card>
-        </Tiles>
+        <Card>
+          <Text variant="overline" tone="gold">
+            {t('review.earlierNote')}
+          </Text>
+          <Text>{previous.note}</Text>
+          <Divider bold />
+          <Text variant="overline" tone="accent">
+            {t('review.changes.title')}
+          </Text>
+          <Changes before={previous.content} after={content} />
+        </Card>
       )}
     </>
   );
 }
-
-const styles = StyleSheet.create({ card: { flexGrow: 1 } });

@@ -19,7 +19,7 @@ const BAR_SHARE = 0.66;
 
 /** A top for the scale whose half is a round number too. */
 function scaleTop(highest: number): number {
-  const step = 2 * 10 ** Math.floor(Math.log10(Math.max(1, highest / 2)));
+  const step = Math.max(2, 10 ** Math.floor(Math.log10(highest / 1.6)));
   return Math.max(1, Math.ceil(highest / step)) * step;
 }
 

@@ -1,9 +1,8 @@
 import Check from 'lucide-react-native/icons/check';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { space } from '@/constants/theme';
 import type { Verdict } from '@/domain/review/application';
-import { useIsWide } from '@/hooks/console/useIsWide';
 import type { Decision } from '@/hooks/review/useDecision';
 import { useHotkeys } from '@/hooks/ui/useHotkeys';
 import { t } from '@/i18n';
@@ -14,8 +13,10 @@ interface DecisionBarProps {
   onSkip?: () => void;
 }
 
+const ONE_ROW_FROM = 1200;
+
 export function DecisionBar({ decision, onSkip }: DecisionBarProps) {
-  const wide = useIsWide();
+  const wide = useWindowDimensions().width >= ONE_ROW_FROM;
   const size = wide ? 'regular' : 'small';
   const stretch = !wide && styles.stretch;
   const button = (verdict: Verdict) => ({
