@@ -88,7 +88,7 @@ const useStyles = makeStyles(({ colors }) => ({
   },
   column: { maxWidth: layout.phoneWidth },
   dialog: { maxWidth: 520, padding: space.sm, paddingTop: space.md, borderRadius: radius.lg },
-  fill: { flex: 1 },
+  fill: { flex: 1, minWidth: 0 },
   top: { gap: space.sm, paddingHorizontal: 20, paddingVertical: space.sm, userSelect: 'none' },
   grabber: {
     alignSelf: 'center',
