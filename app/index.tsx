@@ -1,6 +1,7 @@
 import { Redirect } from 'expo-router';
 import type { Status } from '@/domain/member/user';
 import { useVisitor } from '@/hooks/session/useMe';
+import { isDeletionUnderWay } from '@/store/deletion';
 
 const HOMES: Record<Status, string> = {
   draft: '/application',
@@ -13,6 +14,7 @@ const HOMES: Record<Status, string> = {
 
 export default function Index() {
   const me = useVisitor();
+  if (isDeletionUnderWay(me !== null)) return <Redirect href="/delete-account" />;
   if (!me) return <Redirect href="/welcome" />;
   const { role, status } = me.user;
   return <Redirect href={role && status === 'draft' ? '/console' : HOMES[status]} />;

@@ -1,4 +1,3 @@
-import { Redirect } from 'expo-router';
 import Crown from 'lucide-react-native/icons/crown';
 import { Comparison } from '@/components/billing/Comparison';
 import { PlanActions } from '@/components/billing/PlanActions';
@@ -8,14 +7,12 @@ import { Button } from '@/components/ui/Button';
 import { Header } from '@/components/ui/Header';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
-import { hasAccess } from '@/domain/member/access';
 import { openPaywall } from '@/hooks/billing/openPaywall';
 import { useMe } from '@/hooks/session/useMe';
 import { t } from '@/i18n';
 
 export default function SubscriptionScreen() {
   const me = useMe();
-  if (!hasAccess(me, 'member')) return <Redirect href="/settings" />;
   return (
     <Screen
       scroll

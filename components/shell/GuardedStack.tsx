@@ -35,6 +35,9 @@ export function GuardedStack() {
         <Stack.Protected guard={may('signedIn') && !closed}>
           <Stack.Screen name="settings" />
         </Stack.Protected>
+        <Stack.Protected guard={may('signedIn')}>
+          <Stack.Screen name="export" />
+        </Stack.Protected>
         <Stack.Protected guard={may('moderator')}>
           <Stack.Screen name="console" />
         </Stack.Protected>

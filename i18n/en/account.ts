@@ -61,7 +61,6 @@ Questions go to {{name}} at {{email}}.
       title: 'You’ll forfeit your {{tier}} plan',
       message:
         'It can’t be restored or moved to another account. The store goes on billing you until you cancel the plan there.',
-      cancel: 'Cancel it in the store',
       confirm: 'Forfeit and delete',
     },
     action: 'Delete my account',
@@ -75,7 +74,7 @@ Questions go to {{name}} at {{email}}.
       intro:
         'You can delete your account right here, without the app. Sign in so we know it’s yours, and we’ll bring you back to confirm.',
       plan: 'A Deluxe or VIP plan is forfeited, and the store goes on billing until you cancel it there.',
-      help: 'Can’t sign in here? Write to {{email}}.',
+      help: 'Can’t sign in here? Write to us',
       action: 'Sign in to continue',
     },
     done: {

@@ -1,3 +1,0 @@
-export const text = {};
-
-export const errors = {};
