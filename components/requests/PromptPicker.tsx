@@ -1,5 +1,4 @@
 import { StyleSheet, View } from 'react-native';
-import { QuotedPrompt } from '@/components/requests/QuotedPrompt';
 import { Chip } from '@/components/ui/Chip';
 import { Text } from '@/components/ui/Text';
 import { space } from '@/constants/theme';
@@ -15,7 +14,6 @@ interface PromptPickerProps {
 
 /** Quotes one of a member's prompts. Pressing it again takes the quote away. */
 export function PromptPicker({ prompts, value, onChange }: PromptPickerProps) {
-  const quote = prompts.find(({ q }) => q === value);
   return (
     <View role="group" aria-label={t('requests.composer.prompts')} style={styles.picker}>
       <Text variant="captionStrong">{t('requests.composer.prompts')}</Text>
@@ -30,12 +28,11 @@ export function PromptPicker({ prompts, value, onChange }: PromptPickerProps) {
           />
         ))}
       </View>
-      {quote && <QuotedPrompt quote={quote} />}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  picker: { gap: space.xs },
+  picker: { marginBottom: -space.sm },
   chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm },
 });

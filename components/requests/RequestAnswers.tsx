@@ -35,5 +35,5 @@ export function RequestAnswers({ sender, size = 'small', onDeclined }: RequestAn
 
 const styles = StyleSheet.create({
   answers: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
-  answer: { flexGrow: 1 },
+  answer: { flexGrow: 1, minWidth: '45%' },
 });

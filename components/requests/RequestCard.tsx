@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
+import { whenOf } from '@/components/chat/wording';
 import { Avatar } from '@/components/media/Avatar';
 import { QuotedPrompt } from '@/components/requests/QuotedPrompt';
 import { RequestAnswers } from '@/components/requests/RequestAnswers';
@@ -9,6 +10,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { Text } from '@/components/ui/Text';
 import { space } from '@/constants/theme';
 import type { ReceivedRequest } from '@/hooks/requests/useRequests';
+import { useNow } from '@/hooks/session/useNow';
 import { t } from '@/i18n';
 
 interface RequestCardProps {
@@ -16,8 +18,12 @@ interface RequestCardProps {
   onReport: () => void;
 }
 
-export function RequestCard({ request: { sender, quote, text }, onReport }: RequestCardProps) {
+export function RequestCard({
+  request: { sender, quote, text, sentAt },
+  onReport,
+}: RequestCardProps) {
   const name = sender.firstName;
+  const when = whenOf(sentAt, useNow());
   return (
     <Card role="group" aria-label={t('requests.from', { name })} style={styles.card}>
       <View style={styles.top}>
@@ -25,7 +31,7 @@ export function RequestCard({ request: { sender, quote, text }, onReport }: Requ
           aria-label={t('member.openProfile', { name })}
           leading={<Avatar photo={sender.photos[0]} />}
           title={t('member.nameAndAge', { name, age: sender.age })}
-          subtitle={sender.job}
+          subtitle={`${sender.job} · ${when}`}
           chevron={false}
           onPress={() => router.push(`/member/${sender.id}`)}
           style={styles.sender}

@@ -4,6 +4,7 @@ import VenetianMask from 'lucide-react-native/icons/venetian-mask';
 import { StyleSheet } from 'react-native';
 import { Avatar } from '@/components/media/Avatar';
 import { PromptPicker } from '@/components/requests/PromptPicker';
+import { QuotedPrompt } from '@/components/requests/QuotedPrompt';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { ListRow } from '@/components/ui/ListRow';
@@ -41,6 +42,7 @@ function Composer(props: RequestComposerProps & { recipient: Recipient }) {
     onClose();
     onSent?.();
   });
+  const quote = prompts.find(({ q }) => q === form.prompt);
 
   return (
     <Sheet
@@ -68,9 +70,10 @@ function Composer(props: RequestComposerProps & { recipient: Recipient }) {
       {incognito.on && (
         <Banner icon={VenetianMask} message={t('requests.composer.incognito', { name })} />
       )}
-      <PromptPicker prompts={prompts} value={form.prompt} onChange={form.setPrompt} />
+      {quote && <QuotedPrompt quote={quote} />}
       <TextField
         multiline
+        hideLabel
         label={t('requests.composer.label')}
         placeholder={t('requests.composer.placeholder')}
         limit={REQUEST_LIMIT}
@@ -79,6 +82,7 @@ function Composer(props: RequestComposerProps & { recipient: Recipient }) {
         error={form.error}
         onChangeText={form.setText}
       />
+      <PromptPicker prompts={prompts} value={form.prompt} onChange={form.setPrompt} />
     </Sheet>
   );
 }

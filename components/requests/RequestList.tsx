@@ -1,6 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import { router } from 'expo-router';
 import EyeOff from 'lucide-react-native/icons/eye-off';
+import Search from 'lucide-react-native/icons/search';
 import Star from 'lucide-react-native/icons/star';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
@@ -58,7 +59,7 @@ export function RequestList({ header, search = '' }: { header?: ReactElement; se
         ListHeaderComponentStyle={styles.header}
         ListEmptyComponent={
           <QueryState query={query} skeleton={<SkeletonRows count={3} />}>
-            {() => <NoRequests />}
+            {() => (search.trim() ? <NobodyNamed /> : <NoRequests />)}
           </QueryState>
         }
       />
@@ -66,6 +67,14 @@ export function RequestList({ header, search = '' }: { header?: ReactElement; se
     </>
   );
 }
+
+const NobodyNamed = () => (
+  <EmptyState
+    icon={Search}
+    title={t('matches.notFound.title')}
+    message={t('matches.notFound.message')}
+  />
+);
 
 function NoRequests() {
   return (

@@ -1,6 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 import type { LucideIcon } from 'lucide-react-native';
-import type { ComponentProps, ReactElement } from 'react';
+import type { ComponentProps } from 'react';
 import { View } from 'react-native';
 import { Divider } from 'react-native-paper';
 import { Button, type ButtonProps } from '@/components/ui/Button';
@@ -31,14 +31,13 @@ interface NameListProps<Item> {
   empty: Pick<ComponentProps<typeof EmptyState>, 'icon' | 'title' | 'message'>;
   subtitle: (item: Item) => string;
   action: (item: Item) => ButtonProps;
-  footer?: ReactElement;
 }
 
 /** A page of Settings that lists people whose photos the member may no longer see. */
 export function NameList<Item extends NamedMember & { icon?: LucideIcon }>(
   props: NameListProps<Item>,
 ) {
-  const { title, intro, pages, empty, subtitle, action, footer } = props;
+  const { title, intro, pages, empty, subtitle, action } = props;
   const styles = useStyles();
   const goBack = useGoBack('/settings');
 
@@ -62,7 +61,7 @@ export function NameList<Item extends NamedMember & { icon?: LucideIcon }>(
   );
 
   return (
-    <Screen header={<Header title={title} back="/settings" />} footer={footer}>
+    <Screen header={<Header title={title} back="/settings" />}>
       <QueryState query={pages.query} skeleton={<SkeletonRows avatar={INITIAL} />}>
         {({ items }) =>
           items.length === 0 ? (

@@ -2,7 +2,7 @@ export const text = {
   push: 'Sent you a direct message.',
   composer: {
     title: 'Direct message',
-    rule: 'You get one message. If they accept, it’s a match.',
+    rule: 'One message. If they accept, you match.',
     prompts: 'Answer a prompt',
     label: 'Your message',
     placeholder: 'Say what caught your eye.',

@@ -2,7 +2,7 @@ export const text = {
   menu: 'More options for {{name}}',
   block: {
     action: 'Block',
-    hint: 'You won’t see each other anywhere on Akoma.',
+    hint: 'You won’t see each other on Akoma.',
     title: 'Block {{name}}?',
     message:
       'You won’t see each other anywhere on Akoma, and any chat between you ends for good. They won’t be told.',
@@ -19,7 +19,7 @@ export const text = {
     details: 'Tell us more (optional)',
     evidence:
       'We keep a copy of their profile and your last {{messages}} messages with the report.',
-    danger: 'If you’re in danger, call 911 or your local emergency number.',
+    danger: 'In danger? Call 911 or your emergency number.',
     send: 'Send report',
     sent: 'Thank you. We’ll tell you when the committee has looked into it.',
   },
@@ -62,9 +62,9 @@ export const text = {
   words: {
     title: 'Hidden words',
     intro:
-      'A request that holds one of these is put out of sight, and sends you no notification. Its sender isn’t told.',
+      'A request with one of these words, in any capitals or accents, is put out of sight. You get no notification, and its sender isn’t told.',
     label: 'Add a word, phrase or emoji',
-    hint: 'Use commas to add several. Capitals and accents don’t matter.',
+    hint: 'Use commas to add several at once.',
     add: 'Add',
     list: 'Your list · {{count}}',
     remove: 'Remove {{word}}',

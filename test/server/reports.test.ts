@@ -121,6 +121,29 @@ test('photos that are taken down reach no member, and stay as evidence', async (
   expect(await logged()).toEqual(['photo_taken_down']);
 });
 
+test('a nameless post is traced for the committee alone, and taken down', async () => {
+  const { people, moderator, ada, rex, decide, noticesOf, logged } = await convene();
+  for (const member of [ada, rex]) await people.grantPlan(member, 'vip');
+  await rex.call('incognito.set', { on: true });
+  const post = {
+    id: randomUUID(),
+    title: 'Double your savings',
+    body: 'Write to me for the details.',
+  };
+  await rex.call('lounge.start', { ...post, topic: 'wealth' });
+  const id = randomUUID();
+  await ada.call('lounge.report', { id, postId: post.id, reason: 'fake' });
+  expect((await moderator.call('reports.case', { memberId: rex.id })).reports).toMatchObject([
+    { targetName: 'Rex', evidence: { post: { ...post, nameless: true } } },
+  ]);
+
+  await decide([id], 'takeDown', { takeDown: [post.id] });
+  expect((await ada.call('lounge.threads', {})).items).toEqual([]);
+  expect(await noticesOf(rex)).toEqual([['takeDownPost', 'Not here.']]);
+  expect((await ada.read()).user.notices).toEqual([{ id, kind: 'reportHandled', note: null }]);
+  expect(await logged()).toEqual(['post_taken_down', 'report_upheld']);
+});
+
 test('a removal ends the membership at once', async () => {
   const { ada, rex, decide, noticesOf, logged } = await convene();
   await decide([await report(ada, rex)], 'remove');
