@@ -10,10 +10,11 @@ export default function Blocked() {
   const { query, loadMore } = usePages('safety.blocked', {});
   const mutes = useMutes();
   const data = query.data && { items: [...mutes, ...query.data.items] };
+  const intro = t('safety.blocked.intro');
   return (
     <NameList
       title={t('safety.blocked.title')}
-      intro={t('safety.blocked.intro')}
+      intro={mutes.length > 0 ? t('lounge.mute.intro', { intro }) : intro}
       pages={{ query: { ...query, data }, loadMore }}
       empty={{
         icon: Ban,

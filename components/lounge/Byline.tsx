@@ -12,36 +12,36 @@ import type { ShownPost } from '@/domain/lounge/post';
 import { useNow } from '@/hooks/session/useNow';
 import { t } from '@/i18n';
 
-export function AuthorAvatar({ post: { author }, size = 40 }: { post: ShownPost; size?: number }) {
-  const photo = typeof author === 'object' ? author.photo : null;
-  return <Avatar size={size} photo={photo} icon={ICONS.get(author)} />;
-}
+const ICONS = { nameless: VenetianMask, gone: MessageSquareOff };
 
-const ICONS = new Map<ShownPost['author'], typeof VenetianMask>([
-  ['nameless', VenetianMask],
-  ['gone', MessageSquareOff],
-]);
+export function AuthorAvatar({ post: { author }, size = 40 }: { post: ShownPost; size?: number }) {
+  if (typeof author === 'object') return <Avatar size={size} photo={author.photo} />;
+  return <Avatar size={size} photo={null} icon={ICONS[author]} />;
+}
 
 interface BylineProps {
   post: ShownPost & { mine?: boolean };
   /** Whether the name opens the author's profile. */
   linked?: boolean;
+  /** Gives the time of the last reply, if there is one, in place of the post's. */
+  byActivity?: boolean;
   children?: ReactNode;
 }
 
-export function Byline({ post, linked, children }: BylineProps) {
+export function Byline({ post, linked, byActivity, children }: BylineProps) {
   const { author, mine, edited, createdAt } = post;
   const name = authorName(post);
-  const notes = [
-    mine && t('lounge.you'),
-    timeAgo(createdAt, useNow()),
-    edited && t('lounge.edited'),
-  ];
+  const now = useNow();
+  const when =
+    byActivity && post.replyCount > 0
+      ? t('lounge.lastReply', { when: timeAgo(post.lastActivityAt, now) })
+      : timeAgo(createdAt, now);
+  const notes = [mine && t('lounge.you'), when, edited && t('lounge.edited')];
   const who = (
     <>
       <AuthorAvatar post={post} />
       <View style={styles.words}>
-        <Text variant="bodyStrong" numberOfLines={1}>
+        <Text variant="bodyStrong" numberOfLines={author === 'nameless' ? 2 : 1}>
           {name}
         </Text>
         <Text variant="caption" tone="muted">

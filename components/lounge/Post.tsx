@@ -21,7 +21,7 @@ export function OpeningPost({ thread }: { thread: PostView }) {
       </Text>
       {thread.author !== 'gone' && <Byline linked post={thread} />}
       <Text selectable>{body}</Text>
-      <PostFooter post={thread} />
+      {thread.author !== 'gone' && <PostFooter post={thread} />}
     </View>
   );
 }

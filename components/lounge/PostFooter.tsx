@@ -1,5 +1,5 @@
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
-import Sparkles from 'lucide-react-native/icons/sparkles';
+import ThumbsUp from 'lucide-react-native/icons/thumbs-up';
 import { useContext, type ComponentProps, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { PostMenuContext } from '@/components/lounge/PostMenu';
@@ -40,7 +40,7 @@ export function PostFooter({ post, children }: { post: PostView; children?: Reac
             role="checkbox"
             aria-checked={appreciated}
             aria-label={t('lounge.appreciate', { count })}
-            icon={Sparkles}
+            icon={ThumbsUp}
             solid={appreciated}
             tone={appreciated ? 'accent' : 'muted'}
             label={t('lounge.appreciations', { count })}

@@ -24,6 +24,8 @@ export function Replies({ thread, items, sentId, onEarlier, loadingEarlier }: Re
   const list = useRef<FlashListRef<PostView>>(null);
   const animated = !useReducedMotion();
   const replies = [...items].reverse();
+  // The stored count includes replies that a block or a mute hides.
+  const count = onEarlier ? thread.replyCount : replies.length;
 
   const arrivedId = items.find(({ id }) => id === sentId)?.id;
   useEffect(() => {
@@ -43,15 +45,14 @@ export function Replies({ thread, items, sentId, onEarlier, loadingEarlier }: Re
       data={replies}
       keyExtractor={({ id }) => id}
       renderItem={(row) => <Reply reply={row.item} />}
+      maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
       ListHeaderComponent={
         <View style={styles.top}>
           <OpeningPost thread={thread} />
-          <SectionLabel title={t('lounge.replies', { count: thread.replyCount })} action={toNew} />
-          {thread.replyCount === 0 && !thread.locked && (
-            <Text tone="muted">{t('lounge.thread.first')}</Text>
-          )}
+          <SectionLabel title={t('lounge.replies', { count })} action={toNew} />
+          {count === 0 && !thread.locked && <Text tone="muted">{t('lounge.thread.first')}</Text>}
           {onEarlier && (
             <Button
               variant="secondary"

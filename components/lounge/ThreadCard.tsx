@@ -27,7 +27,7 @@ export function ThreadCard({ thread }: { thread: PostView }) {
           </Text>
         </View>
       )}
-      <Byline linked post={thread}>
+      <Byline linked byActivity post={thread}>
         <Pill tone="neutral" label={t(`lounge.topics.${thread.topic}`)} />
       </Byline>
       <ThreadFlags thread={thread} />
@@ -43,7 +43,7 @@ export function ThreadCard({ thread }: { thread: PostView }) {
           icon={MessageSquare}
           tone="accent"
           label={
-            thread.replyCount > 0
+            thread.replyCount > 0 || thread.locked
               ? t('lounge.replies', { count: thread.replyCount })
               : t('lounge.reply')
           }

@@ -3,11 +3,22 @@ import { Button } from '@/components/ui/Button';
 import { useConfirmation } from '@/components/ui/confirm';
 import { Overlay } from '@/components/ui/Overlay';
 import { Text } from '@/components/ui/Text';
+import { ThemeScope } from '@/components/ui/ThemeScope';
 import { radius, shadows, space } from '@/constants/theme';
 import { makeStyles } from '@/hooks/ui/makeStyles';
+import { useTheme } from '@/hooks/ui/useTheme';
 import { t } from '@/i18n';
 
 export function ConfirmHost() {
+  const { name } = useTheme();
+  return (
+    <ThemeScope name={useConfirmation(({ theme }) => theme ?? name)}>
+      <Dialog />
+    </ThemeScope>
+  );
+}
+
+function Dialog() {
   const styles = useStyles();
   const { question, answer } = useConfirmation();
   if (!question) return null;

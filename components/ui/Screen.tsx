@@ -1,8 +1,9 @@
 import { useIsFocused } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
-import { useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useConfirmation } from '@/components/ui/confirm';
 import {
   KeyboardAvoidingView,
   KeyboardAwareScrollView,
@@ -39,11 +40,15 @@ export function Screen({ plum, ...props }: PageProps & { plum?: boolean }) {
 
 function Page({ scroll, header, padded = true, contentStyle, ...props }: PageProps) {
   const styles = useStyles();
-  const { dark } = useTheme();
+  const { dark, name: theme } = useTheme();
   const focused = useIsFocused();
   const { top, left, right } = useSafeAreaInsets();
   const Body = scroll ? ScrollingBody : FixedBody;
   const safeArea = { paddingTop: Math.max(top, space.sm), paddingLeft: left, paddingRight: right };
+
+  useEffect(() => {
+    if (focused) useConfirmation.setState({ theme });
+  }, [focused, theme]);
 
   return (
     <View style={[styles.page, safeArea]}>

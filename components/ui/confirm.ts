@@ -1,4 +1,5 @@
 import { create } from 'zustand';
+import type { ThemeName } from '@/constants/theme';
 
 export interface ConfirmOptions {
   title: string;
@@ -12,6 +13,8 @@ interface Confirmation {
   /** Stays after the answer, so that the dialog keeps its words while it fades. */
   question?: ConfirmOptions;
   answer?: (confirmed: boolean) => void;
+  /** That of the screen in front. */
+  theme?: ThemeName;
 }
 
 export const useConfirmation = create<Confirmation>(() => ({}));

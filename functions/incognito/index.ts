@@ -3,6 +3,7 @@ import { settleIncognito } from '@/domain/incognito/lapse';
 import { feature } from '../core/feature';
 import { pagesOf } from '../core/firestore';
 import { operation } from '../core/operation';
+import { bumpRevision } from '../core/revisions';
 import type { Server } from '../core/server';
 import { listings } from '../members/collections';
 import { changeMember } from '../members/save';
@@ -12,9 +13,10 @@ const set = operation({
   input: z.object({ on: z.boolean() }),
   hourlyLimit: 120,
   async run(server, { on }, caller) {
-    await changeMember(server, caller.id, ({ user }) => ({
-      user: { ...user, incognito: on, incognitoLapse: null },
-    }));
+    await changeMember(server, caller.id, ({ user }, transaction) => {
+      bumpRevision(server, transaction, 'lounge');
+      return { user: { ...user, incognito: on, incognitoLapse: null } };
+    });
   },
 });
 

@@ -21,8 +21,11 @@ export function usePages<Name extends OperationName>(
       ({ ...pages[0], items: pages.flatMap(({ items }) => items) }) as ReplyOf<Name>,
     ...options,
   });
-  const loadMore = () => {
-    if (query.hasNextPage && !query.isFetching) void query.fetchNextPage();
-  };
+  async function loadMore() {
+    if (!query.hasNextPage || query.isFetchingNextPage) return;
+    // A list reaches its end only once, so this waits out a refresh instead of being dropped.
+    if (query.isFetching) await query.refetch({ cancelRefetch: false });
+    await query.fetchNextPage({ cancelRefetch: false });
+  }
   return { query, loadMore };
 }
