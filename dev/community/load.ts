@@ -5,6 +5,7 @@ import { sweep } from '@/functions/jobs/runner';
 
 import { fillWaitlist } from './steps/applicants';
 import { holdConversations } from './steps/conversations';
+import { fillLounge } from './steps/lounge';
 import { admitMembers } from './steps/members';
 import { tallyPastSeason } from './steps/pastSeason';
 import { buyPlans } from './steps/plans';
@@ -25,6 +26,7 @@ const STEPS: (() => Promise<void>)[] = [
   tallyPastSeason,
   enterSponsors,
   buyPlans,
+  fillLounge,
   editProfiles,
   makeSwipes,
   holdConversations,
