@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 import { MINUTE } from '@/domain/time';
+import { useSession } from './session';
 
 const SIGN_IN_TAKES_AT_MOST = 15 * MINUTE;
 
@@ -20,6 +21,8 @@ export const useDeletion = create<Deletion>()(
     partialize: ({ returnBefore }) => ({ returnBefore }),
   }),
 );
+
+useSession.subscribe(({ userId }) => userId && useDeletion.setState({ farewell: null }));
 
 export function returnAfterSignIn(): void {
   useDeletion.setState({ returnBefore: Date.now() + SIGN_IN_TAKES_AT_MOST });

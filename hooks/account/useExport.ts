@@ -16,7 +16,7 @@ export function useExport() {
       setProgress(0);
       return buildArchive(setProgress, attempt.current.signal);
     },
-    onSuccess: () => haptics.success(),
   });
-  return { start: () => mutate(), archive: data, error, progress: isPending ? progress : null };
+  const start = () => mutate(undefined, { onSuccess: () => haptics.success() });
+  return { start, archive: data, error, progress: isPending ? progress : null };
 }

@@ -5,7 +5,7 @@ import { DAY } from '@/domain/time';
 import type { Article } from './article';
 
 export const privacy: Article = ({ name, email }) => ({
-  summary: `You trust us with your face, your whereabouts and your words. ${name} uses them to run Akoma, and never sells them.`,
+  summary: `You trust us with your face, your whereabouts and your words. ${name} uses them only to run this service, and never sells them.`,
   updated: 'Updated January 7, 2027',
   sections: [
     {

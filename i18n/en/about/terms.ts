@@ -2,7 +2,7 @@ import { FREE_ALLOWANCE } from '@/domain/member/allowance';
 import type { Article } from './article';
 
 export const terms: Article = ({ name, email }) => ({
-  summary: `Akoma is run by ${name}. When you submit an application, you agree to these terms and to our values.`,
+  summary: `These terms are between you and ${name}, which runs this service. You agree to them, and to our values, when you submit an application.`,
   updated: 'Updated January 7, 2027',
   sections: [
     {
