@@ -21,6 +21,7 @@ export interface Listing extends ProfileContent {
   home: Point;
   visit: Visit | null;
   incognitoUntil: number;
+  verified: boolean;
 }
 
 export function listingOf({ user, profile, entitlement }: Member): Listing | null {
@@ -33,6 +34,7 @@ export function listingOf({ user, profile, entitlement }: Member): Listing | nul
     home: { lat: profile.homeLat, lng: profile.homeLng },
     visit: isVisiting ? { city, lat, lng, until: heldUntil(entitlement, 'deluxe') } : null,
     incognitoUntil: user.incognito ? heldUntil(entitlement, 'vip') : 0,
+    verified: user.verified,
   };
 }
 

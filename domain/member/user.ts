@@ -1,5 +1,6 @@
 import type { Tier } from '../billing/entitlement';
 import type { CommitteeNotice } from '../moderation/notice';
+import type { SelfieCheck } from '../selfie/check';
 
 export const STATUSES = [
   'draft',
@@ -27,6 +28,15 @@ export interface User {
   incognito: boolean;
   /** When the end of VIP turned incognito off, and whether the member has seen that it did. */
   incognitoLapse: { at: number; seen: boolean } | null;
+  /** The badge. `saveMember` works it out from `checkedPhotoKeys`. */
+  verified: boolean;
+  /** The photos that a reviewer matched with a selfie. */
+  checkedPhotoKeys: string[];
+  selfie: SelfieCheck | null;
+  /** The selfie's place in the committee's queue, or null when none waits. */
+  selfieSentAt: number | null;
+  /** Whether a member's invitation is on the application. */
+  vouched: boolean;
   role: Role | null;
   /** How other staff see this person in the console. */
   staffName: string | null;
@@ -62,6 +72,11 @@ export function newUser(account: Pick<User, 'id' | 'phone' | 'identityKey'>, now
     tier: 'free',
     incognito: false,
     incognitoLapse: null,
+    verified: false,
+    checkedPhotoKeys: [],
+    selfie: null,
+    selfieSentAt: null,
+    vouched: false,
     role: null,
     staffName: null,
     timeZone: 'UTC',

@@ -4,6 +4,7 @@ import { endLapsedVisit } from '@/domain/discover/visit';
 import { refuse } from '@/domain/errors';
 import { listingOf, type Member } from '@/domain/member/listing';
 import { searchKeysOf } from '@/domain/moderation/search';
+import { withBadge } from '@/domain/selfie/badge';
 import { readAll, writeChange } from '../core/firestore';
 import { bumpRevision } from '../core/revisions';
 import type { Server } from '../core/server';
@@ -34,7 +35,7 @@ export async function saveMember(
   before: Member,
   changed: Member,
 ): Promise<Member> {
-  const settled = followPlan(server, transaction, before, changed);
+  const settled = followPlan(server, transaction, before, withBadge(changed));
   const after = endLapsedVisit(before, settled, server.now());
   const { id } = after.user;
   const [listedBefore, listed] = [listingOf(before), listingOf(after)];

@@ -20,6 +20,7 @@ export * as reports from './reports';
 export * as requests from './requests';
 export * as review from './review';
 export * as safety from './safety';
+export * as selfie from './selfie';
 export * as settings from './settings';
 export * as signIn from './signIn';
 export * as status from './status';

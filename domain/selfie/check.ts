@@ -1,0 +1,59 @@
+import { refuse } from '../errors';
+import type { User } from '../member/user';
+import { DAY, HOUR, MINUTE } from '../time';
+
+export const POSES = [
+  'palm',
+  'thumbUp',
+  'thumbDown',
+  'fist',
+  'pointUp',
+  'horns',
+  'ear',
+  'eye',
+] as const;
+export type Pose = (typeof POSES)[number];
+
+export const POSE_MINUTES = 15;
+export const POSES_A_DAY = 3;
+
+/** A person's latest try for the Verified badge. It lives on their user. */
+export interface SelfieCheck {
+  pose: Pose;
+  drawnAt: number;
+  /** When the day's other poses were drawn. */
+  earlierDraws: number[];
+  /** The selfie that was sent for this pose. Its file is erased once it leaves the queue. */
+  photoKey: string | null;
+  refusal: string | null;
+}
+
+export const poseExpiry = ({ drawnAt }: SelfieCheck) => drawnAt + POSE_MINUTES * MINUTE;
+
+/** The check whose pose may still be answered, if there is one. */
+export function openCheck(check: SelfieCheck | null, now: number): SelfieCheck | null {
+  return check && !check.photoKey && now < poseExpiry(check) ? check : null;
+}
+
+/** A pose stands until it expires, and a day has few, so nobody can fish for one they have a photo of. */
+export function drawPose(user: User, pose: Pose, now: number): User {
+  if (user.verified || user.selfieSentAt || openCheck(user.selfie, now)) return user;
+  const draws = user.selfie ? [...user.selfie.earlierDraws, user.selfie.drawnAt] : [];
+  const earlierDraws = draws.filter((at) => now < at + DAY);
+  if (earlierDraws.length >= POSES_A_DAY) {
+    const count = Math.ceil((Math.min(...earlierDraws) + DAY - now) / HOUR);
+    refuse('outOfPoses', { limit: POSES_A_DAY, count });
+  }
+  return { ...user, selfie: { pose, drawnAt: now, earlierDraws, photoKey: null, refusal: null } };
+}
+
+export function sendSelfie(
+  user: User,
+  photo: { key: string; createdAt: number },
+  now: number,
+): User {
+  if (user.selfie?.photoKey === photo.key) return user;
+  const check = openCheck(user.selfie, now);
+  if (!check || photo.createdAt < check.drawnAt) refuse('poseExpired');
+  return { ...user, selfie: { ...check, photoKey: photo.key }, selfieSentAt: now };
+}
