@@ -1,3 +1,5 @@
+import { replaceEqualDeep } from '@tanstack/react-query';
+import { memo } from 'react';
 import { View } from 'react-native';
 import { BubblePhoto } from '@/components/chat/BubblePhoto';
 import { cornersOf } from '@/components/chat/corners';
@@ -19,7 +21,10 @@ interface MessageBubbleProps {
   onView: (photo: PhotoRef) => void;
 }
 
-export function MessageBubble({ row, name, now, onChoose, onView }: MessageBubbleProps) {
+/** Every message lays the rows out anew, and only those that came out different are drawn again. */
+export const MessageBubble = memo(BubbleView, (was, is) => replaceEqualDeep(was, is) === was);
+
+function BubbleView({ row, name, now, onChoose, onView }: MessageBubbleProps) {
   const styles = useStyles();
   const { id, mine, text, quote, photo, covered, receipt, startsGroup, endsGroup } = row;
   const choose = () => onChoose(row);
