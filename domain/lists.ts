@@ -17,3 +17,7 @@ export function moved<Item>(items: readonly Item[], from: number, to: number): I
   result.splice(Math.max(0, to), 0, ...result.splice(from, 1));
   return result;
 }
+
+export function toggled<Item>(items: readonly Item[], item: Item): Item[] {
+  return items.includes(item) ? items.filter((other) => other !== item) : [...items, item];
+}

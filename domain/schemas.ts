@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import { t } from '@/i18n';
+import { unique } from './lists';
 import { cleanLine, cleanParagraphs, lengthOf } from './text';
 
 /** Members, photos and every change that the app names are identified by a UUID. */
@@ -26,6 +27,10 @@ export const lineSchema = (rule: TextRule) => cleaned(cleanLine, rule);
 
 /** Typed text that keeps its line breaks. */
 export const paragraphsSchema = (rule: TextRule) => cleaned(cleanParagraphs, rule);
+
+/** Any of the options, each once. */
+export const choicesSchema = <Option extends string>(options: readonly Option[]) =>
+  z.array(z.enum(options)).max(options.length).overwrite(unique);
 
 export type Checked<Value> =
   { ok: true; value: Value } | { ok: false; field: string; reason: string };

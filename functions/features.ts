@@ -6,6 +6,7 @@ import { billing } from './billing';
 import { chat } from './chat';
 import { discover } from './discover';
 import { incognito } from './incognito';
+import { intentions } from './intentions';
 import { likes } from './likes';
 import { lounge } from './lounge';
 import { media } from './media';
@@ -28,6 +29,7 @@ const others = [
   chat,
   discover,
   incognito,
+  intentions,
   likes,
   lounge,
   media,
@@ -55,6 +57,7 @@ export const operations = {
   ...chat.operations,
   ...discover.operations,
   ...incognito.operations,
+  ...intentions.operations,
   ...likes.operations,
   ...lounge.operations,
   ...media.operations,

@@ -8,12 +8,13 @@ import type { Answers } from '@/domain/application/draft';
 import { plainCard } from '@/domain/member/card';
 import { localToday } from '@/hooks/application/useStepForm';
 import { useMe } from '@/hooks/session/useMe';
+import { useMyProfile } from '@/hooks/session/useMyProfile';
 import { t } from '@/i18n';
 import { serverNow } from '@/services/clock';
 
 export function SubmitBar({ answers, ...button }: ButtonProps & { answers: Answers }) {
   const { id } = useMe();
-  const content = previewOf(answers, localToday());
+  const content = previewOf(answers, localToday(), useMyProfile().data?.intentions);
   return (
     <>
       <Text variant="small" tone="muted" align="center">

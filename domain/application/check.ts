@@ -1,4 +1,5 @@
 import type * as z from 'zod';
+import { NO_INTENTIONS } from '../intentions/intentions';
 import type { ProfileContent } from '../profile/profile';
 import { adultBirthdateSchema, profileFormSchema, type ProfileForm } from '../profile/schema';
 import { check, type Checked } from '../schemas';
@@ -26,8 +27,12 @@ export function checkStep(
 }
 
 /** The profile that these answers would make, with however many photos. Null until the rest is valid. */
-export function previewOf(answers: Answers, today: string): ProfileContent | null {
+export function previewOf(
+  answers: Answers,
+  today: string,
+  intentions = NO_INTENTIONS,
+): ProfileContent | null {
   const { home, photoKeys } = answers;
   const checked = checkAnswers(schemaOn(today).omit({ photoKeys: true }), answers);
-  return checked.ok && home ? { ...checked.value, ...home, photoKeys } : null;
+  return checked.ok && home ? { ...checked.value, ...home, photoKeys, intentions } : null;
 }

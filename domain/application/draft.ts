@@ -2,7 +2,7 @@ import type { Place } from '../geo';
 import { contentOf, homeOf, type Profile, type ProfileContent } from '../profile/profile';
 
 /** What the fields hold, valid or not. A birthdate's parts are as typed: `1995-6-`. */
-export interface Answers extends Omit<ProfileContent, 'gender' | 'city' | 'region'> {
+export interface Answers extends Omit<ProfileContent, 'gender' | 'city' | 'region' | 'intentions'> {
   gender?: ProfileContent['gender'];
   home?: Place;
 }
@@ -27,7 +27,7 @@ export const NO_ANSWERS: Answers = {
 };
 
 export function answersOf(profile: Profile): Answers {
-  const { city, region, ...content } = contentOf(profile);
+  const { city, region, intentions, ...content } = contentOf(profile);
   return { ...content, home: homeOf(profile) };
 }
 

@@ -1,4 +1,5 @@
 import type { Point } from '../geo';
+import { packTraits, traitsOf, unpackTraits, type Traits } from '../intentions/traits';
 import type { Listing } from '../member/listing';
 import { GENDERS, type Gender } from '../profile/profile';
 import { cellOf } from './cells';
@@ -10,6 +11,8 @@ export interface RosterEntry extends Point {
   gender: Gender;
   interestedIn: Gender[];
   incognitoUntil: number;
+  verified: boolean;
+  traits: Traits;
 }
 
 /** Where one entry belongs, and its stored form. */
@@ -27,7 +30,7 @@ export const rosterGroup = (cell: string, gender: Gender) => `${cell}_${gender}`
 /** A visitor keeps their home entry too, so that the end of a plan needs no write. */
 export function placementsOf(listing: Listing): Placement[] {
   const { id, home, visit, birthdate, gender, interestedIn, incognitoUntil } = listing;
-  const interests = interestedIn.map((wanted) => wanted.charAt(0)).join('');
+  const seeking = interestedIn.map((wanted) => wanted.charAt(0)).join('');
   const placeAt = (key: string, point: Point): Placement => ({
     group: rosterGroup(cellOf(point), gender),
     key,
@@ -36,9 +39,11 @@ export function placementsOf(listing: Listing): Placement[] {
       point.lat,
       point.lng,
       birthdate,
-      interests,
+      seeking,
       incognitoUntil,
       visit?.until ?? 0,
+      Number(listing.verified),
+      packTraits(traitsOf(listing)),
     ].join('|'),
   });
   return [placeAt(id, home), ...(visit ? [placeAt(id + VISIT_SUFFIX, visit)] : [])];
@@ -51,8 +56,17 @@ export function readEntry(
   gender: Gender,
   now: number,
 ): RosterEntry | null {
-  const [format, lat, lng, birthdate = '', interests = '', incognitoUntil, visitUntil] =
-    value.split('|');
+  const [
+    format,
+    lat,
+    lng,
+    birthdate = '',
+    seeking = '',
+    incognitoUntil,
+    visitUntil,
+    verified,
+    traits = '',
+  ] = value.split('|');
   const isVisit = key.endsWith(VISIT_SUFFIX);
   const isAway = now < Number(visitUntil);
   if (format !== FORMAT || isVisit !== isAway) return null;
@@ -62,7 +76,9 @@ export function readEntry(
     lng: Number(lng),
     birthdate,
     gender,
-    interestedIn: GENDERS.filter((wanted) => interests.includes(wanted.charAt(0))),
+    interestedIn: GENDERS.filter((wanted) => seeking.includes(wanted.charAt(0))),
     incognitoUntil: Number(incognitoUntil),
+    verified: verified === '1',
+    traits: unpackTraits(traits),
   };
 }

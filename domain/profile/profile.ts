@@ -1,5 +1,6 @@
 import type { Place, Point } from '../geo';
 import type { Filters } from '../discover/filters';
+import type { Intentions } from '../intentions/intentions';
 import type { PromptId } from './prompts';
 
 export const GENDERS = ['woman', 'man', 'nonbinary'] as const;
@@ -40,6 +41,7 @@ export interface ProfileContent {
   about: string;
   prompts: PromptAnswer[];
   photoKeys: string[];
+  intentions: Intentions;
 }
 
 export const CHANGE_KINDS = ['name', 'birthdate', 'photo'] as const;
@@ -76,7 +78,7 @@ export interface Profile extends ProfileContent, Filters, Edits {
 
 export function contentOf(profile: ProfileContent): ProfileContent {
   const { firstName, birthdate, gender, pronouns, genderWords, interestedIn } = profile;
-  const { city, region, job, education, about, prompts, photoKeys } = profile;
+  const { city, region, job, education, about, prompts, photoKeys, intentions } = profile;
   return {
     firstName,
     birthdate,
@@ -91,6 +93,7 @@ export function contentOf(profile: ProfileContent): ProfileContent {
     about,
     prompts,
     photoKeys,
+    intentions,
   };
 }
 

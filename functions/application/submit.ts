@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
-import { isDeepStrictEqual } from 'node:util';
 import * as z from 'zod';
 import { DEFAULT_FILTERS } from '@/domain/discover/filters';
+import { NO_INTENTIONS } from '@/domain/intentions/intentions';
 import { moveStatus } from '@/domain/member/status';
 import { contentOf, homeFields, type Profile } from '@/domain/profile/profile';
 import { profileFormSchema } from '@/domain/profile/schema';
@@ -15,6 +15,7 @@ import { tally } from '../review/totals';
 import { identities } from '../signIn/accounts';
 import { requireAdult } from './adult';
 import { applications, drafts } from './collections';
+import { reviseApplication } from './revise';
 
 const NO_OVERRIDE = { overrideCity: null, overrideLat: null, overrideLng: null };
 
@@ -29,16 +30,16 @@ export const submit = operation({
       confirmPlace(home),
       requireUploaded(server, caller.id, form.photoKeys, 'profile'),
     ]);
-    const profile: Profile = {
-      userId: caller.id,
-      ...form,
-      ...homeFields(place),
-      ...NO_OVERRIDE,
-      ...DEFAULT_FILTERS,
-    };
-    const content = contentOf(profile);
 
-    await changeMember(server, caller.id, async ({ user }, transaction) => {
+    await changeMember(server, caller.id, async ({ user, profile: earlier }, transaction) => {
+      const profile: Profile = {
+        userId: caller.id,
+        ...form,
+        ...homeFields(place),
+        ...NO_OVERRIDE,
+        ...DEFAULT_FILTERS,
+        intentions: earlier?.intentions ?? NO_INTENTIONS,
+      };
       const id = randomUUID();
       const [identity, last] = await readAll(transaction, [
         identities(server).doc(user.identityKey),
@@ -46,16 +47,8 @@ export const submit = operation({
       ]);
       transaction.delete(drafts(server).doc(user.id));
 
-      // An edit while waitlisted keeps its place in the queue.
       if (last?.decision === 'pending') {
-        if (!isDeepStrictEqual(last.content, content)) {
-          transaction.set(applications(server).doc(last.id), {
-            ...last,
-            content,
-            version: last.version + 1,
-          });
-          bumpRevision(server, transaction, 'applications');
-        }
+        reviseApplication(server, transaction, last, profile);
         return { profile };
       }
 
@@ -69,7 +62,7 @@ export const submit = operation({
         note: null,
         decidedAt: null,
         version: 1,
-        content,
+        content: contentOf(profile),
         previous: last
           ? { note: last.note, decidedAt: last.decidedAt, content: last.content }
           : null,

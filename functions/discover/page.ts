@@ -1,9 +1,10 @@
 import * as z from 'zod';
 import { MOST_HELD } from '@/domain/discover/deck';
 import { passesFilters } from '@/domain/discover/filters';
-import { choosePage, type Candidate } from '@/domain/discover/ranking';
+import { choosePage, scoreOf, type Candidate } from '@/domain/discover/ranking';
 import { filtersSchema } from '@/domain/discover/schema';
 import { wholeKm } from '@/domain/geo';
+import { sharedTraits, traitsOf } from '@/domain/intentions/traits';
 import { positionAt } from '@/domain/member/listing';
 import { canSee } from '@/domain/member/visibility';
 import { shownAge, utcDate } from '@/domain/profile/age';
@@ -26,15 +27,18 @@ export const page = operation({
     const now = server.now();
     const today = utcDate(now);
     const centre = positionAt(viewer, now);
+    const ownTraits = traitsOf(viewer);
     const held = new Set(heldIds);
 
     const candidates: Candidate[] = [];
     for (const target of await readNearby(server, centre, filters.maxKm, viewer.interestedIn)) {
       const relation = relationWith(target.id);
       if (held.has(target.id) || !canSee({ viewer, target, relation }, 'deck', now)) continue;
-      const km = wholeKm(centre, target);
-      if (passesFilters(filters, { km, age: shownAge(target.birthdate, today) })) {
-        candidates.push({ id: target.id, km, likesViewer: relation.likesViewer });
+      const { id, traits, verified } = target;
+      const [km, age] = [wholeKm(centre, target), shownAge(target.birthdate, today)];
+      if (passesFilters(filters, { km, age, verified, ...traits })) {
+        const score = scoreOf(sharedTraits(ownTraits, traits), km);
+        candidates.push({ id, score, likesViewer: relation.likesViewer });
       }
     }
 

@@ -74,7 +74,7 @@ export function sendRewind(filters: Filters): void {
     const { card } = await call('discover.rewind', { id: swipe.id });
     if (swipe !== latest()) return;
     forgetSwipe(swipe);
-    const fits = card && passesFilters(filters, { age: card.age, km: card.km ?? 0 });
+    const fits = card && passesFilters(filters, { ...card, ...card.intentions, km: card.km ?? 0 });
     if (fits) bringBack(card, swipe.action);
     else toast(t('discover.rewoundElsewhere'));
   });

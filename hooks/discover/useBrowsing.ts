@@ -10,9 +10,10 @@ export const ageLabel = (age: number) =>
 export function useBrowsing(): { filters: Filters; visiting: string | null } {
   const { tier } = useMe();
   const { data: profile } = useMyProfile();
-  const { ageMin, ageMax, maxKm } = profile ?? DEFAULT_FILTERS;
+  const { ageMin, ageMax, maxKm, onlyGoals, onlyChildren, onlyVerified } =
+    profile ?? DEFAULT_FILTERS;
   return {
-    filters: { ageMin, ageMax, maxKm },
+    filters: { ageMin, ageMax, maxKm, onlyGoals, onlyChildren, onlyVerified },
     visiting: profile && tier !== 'free' ? profile.overrideCity : null,
   };
 }

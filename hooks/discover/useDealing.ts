@@ -27,7 +27,9 @@ function useScope(): string | null {
   if (!profile) return null;
   const { gender, interestedIn, homeLat, homeLng, overrideLat, overrideLng } = profile;
   const position = visiting ? [overrideLat, overrideLng] : [homeLat, homeLng];
-  return JSON.stringify([filters, position, gender, interestedIn]);
+  const { goal, children, faith, interests } = profile.intentions;
+  const rankedBy = [goal, children, faith, interests, profile.education];
+  return JSON.stringify([filters, position, gender, interestedIn, rankedBy]);
 }
 
 /** Keeps the deck filled. Its data is the deck from the top down, with the next ad in its place. */

@@ -7,6 +7,7 @@ export * as common from './common';
 export * as console from './console';
 export * as discover from './discover';
 export * as incognito from './incognito';
+export * as intentions from './intentions';
 export * as likes from './likes';
 export * as lounge from './lounge';
 export * as matches from './matches';

@@ -3,6 +3,7 @@ import { distanceBetween } from 'geofire-common';
 import moment from 'moment';
 import { expect, test } from 'vitest';
 import { DEFAULT_FILTERS } from '@/domain/discover/filters';
+import { FAMILY_PLANS, GOALS } from '@/domain/intentions/intentions';
 import { rebuild } from '@/functions/discover/rebuild';
 import { changeMember } from '@/functions/members/save';
 import { inventMember, seededRandom, storeCrowd, TEN_CITIES } from '../support/crowd';
@@ -12,7 +13,11 @@ import { createTestServer, dumpDatabase, NOON } from '../support/server';
 
 const EVERYONE = ['woman', 'man', 'nonbinary'];
 
-function suits({ profile: viewer }, { profile: other }, { ageMin, ageMax, maxKm }) {
+function suits({ profile: viewer }, { user, profile: other }, filters) {
+  const { ageMin, ageMax, maxKm, onlyGoals, onlyChildren, onlyVerified } = filters;
+  if (onlyGoals.length > 0 && !onlyGoals.includes(other.intentions.goal)) return false;
+  if (onlyChildren.length > 0 && !onlyChildren.includes(other.intentions.children)) return false;
+  if (onlyVerified && !user.verified) return false;
   const age = moment.utc(NOON).diff(moment.utc(other.birthdate), 'years');
   const km = Math.round(
     distanceBetween([viewer.homeLat, viewer.homeLng], [other.homeLat, other.homeLng]),
@@ -39,7 +44,23 @@ test.each([
       ageMin: fc.integer({ min: 18, max: 40 }),
       ageMax: fc.constantFrom(55, 79, 80),
       maxKm: fc.integer({ min: 60, max: 300 }),
+      onlyGoals: fc.subarray([...GOALS], { minLength: 3 }),
+      onlyChildren: fc.subarray([...FAMILY_PLANS], { minLength: 3 }),
+      onlyVerified: fc.boolean(),
     });
+    const widest = { ...DEFAULT_FILTERS, maxKm: 300 };
+    const examples = [
+      [1, { ...widest, maxKm: 150 }],
+      [
+        2,
+        {
+          ...widest,
+          onlyGoals: GOALS.slice(1),
+          onlyChildren: FAMILY_PLANS.slice(1),
+          onlyVerified: true,
+        },
+      ],
+    ];
     let shownInAll = 0;
     await fc.assert(
       fc.asyncProperty(fc.nat(), anyFilters, async (seed, filters) => {
@@ -88,7 +109,7 @@ test.each([
         );
         shownInAll += shown.length;
       }),
-      { seed: 6, numRuns: 3, endOnFailure: true },
+      { seed: 6, numRuns: 4, examples, endOnFailure: true },
     );
     expect(shownInAll).toBeGreaterThan(30);
   },

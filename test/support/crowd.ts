@@ -1,6 +1,8 @@
 import { DEFAULT_FILTERS } from '@/domain/discover/filters';
 import { snap } from '@/domain/geo';
-import { chunks } from '@/domain/lists';
+import { FAITHS, FAMILY_PLANS, GOALS, NO_INTENTIONS } from '@/domain/intentions/intentions';
+import { INTERESTS } from '@/domain/intentions/interests';
+import { chunks, unique } from '@/domain/lists';
 import type { Member } from '@/domain/member/listing';
 import { newUser } from '@/domain/member/user';
 import type { Profile } from '@/domain/profile/profile';
@@ -43,7 +45,7 @@ const CITY_LOTS = Object.entries(TEN_CITIES).flatMap(([city, [lat, lng, share]])
   Array(share).fill({ city, lat, lng }),
 );
 const GENDER_LOTS = [...Array(10).fill('woman'), ...Array(9).fill('man'), 'nonbinary'];
-const INTERESTS = [
+const SEEKING_LOTS = [
   ['woman'],
   ['man'],
   ['woman'],
@@ -51,6 +53,7 @@ const INTERESTS = [
   ['woman', 'nonbinary'],
   ['woman', 'man', 'nonbinary'],
 ] as const;
+const SCHOOLS = ['Howard University', 'B.A., Spelman', 'famu', 'Rice', 'Self-taught'];
 
 /** An accepted member within `spread` degrees of `around`, which is one of the ten cities unless given. */
 export function inventMember(
@@ -82,12 +85,26 @@ export function inventMember(
     overrideLng: null,
     birthdate: new Date(Date.UTC(1940, 0, 1 + random.below(25_000))).toISOString().slice(0, 10),
     gender: random.pick(GENDER_LOTS),
-    interestedIn: [...random.pick(INTERESTS)],
+    interestedIn: [...random.pick(SEEKING_LOTS)],
     photoKeys: [random.id(), random.id(), random.id()],
+    education: random.pick(SCHOOLS),
+    intentions: {
+      ...NO_INTENTIONS,
+      goal: random.pick([...GOALS, null]),
+      children: random.pick([...FAMILY_PLANS, null]),
+      faith: random.pick([...FAITHS, null]),
+      interests: unique(Array.from({ length: random.below(9) }, () => random.pick(INTERESTS))),
+    },
     ...details,
   };
+  const verified = random.next() < 0.7;
   return {
-    user: { ...newUser({ id, phone: null, identityKey: id }, 0), status: 'accepted' },
+    user: {
+      ...newUser({ id, phone: null, identityKey: id }, 0),
+      status: 'accepted',
+      verified,
+      checkedPhotoKeys: verified ? profile.photoKeys : [],
+    },
     profile,
     entitlement: null,
   };

@@ -1,5 +1,6 @@
 import type { Entitlement, PaidTier } from '@/domain/billing/entitlement';
 import { DEFAULT_FILTERS } from '@/domain/discover/filters';
+import { NO_INTENTIONS } from '@/domain/intentions/intentions';
 import { plainCard, type Card } from '@/domain/member/card';
 import { INTROS, newUser, type User } from '@/domain/member/user';
 import { homeFields, type Profile } from '@/domain/profile/profile';
@@ -24,6 +25,7 @@ export function sampleProfile(changes?: Partial<Profile>): Profile {
     ...homeFields(home),
     ...DEFAULT_FILTERS,
     userId: MY_ID,
+    intentions: NO_INTENTIONS,
     photoKeys: ['photo-1', 'photo-2'],
     overrideCity: null,
     overrideLat: null,
