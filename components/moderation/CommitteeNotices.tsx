@@ -30,7 +30,10 @@ export function CommitteeNotices() {
       }
     >
       {note ? (
-        <Card highlighted>
+        <Card>
+          <Text variant="overline" tone="gold">
+            {t('moderation.notices.note')}
+          </Text>
           <Text selectable>{note}</Text>
         </Card>
       ) : null}

@@ -5,6 +5,7 @@ import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import { space } from '@/constants/theme';
 import { acceptanceRate, averageWait, sumOf } from '@/domain/review/totals';
+import { useIsWide } from '@/hooks/console/useIsWide';
 import { useQueueLength } from '@/hooks/console/useQueueLength';
 import { useNow } from '@/hooks/session/useNow';
 import { t } from '@/i18n';
@@ -52,7 +53,7 @@ function Figure({ label, value, note }: { label: string; value: string | null; n
       <Text variant="captionStrong" tone="muted">
         {label}
       </Text>
-      <Text variant="title">{value ?? t('review.overview.none')}</Text>
+      <Text variant={useIsWide() ? 'title' : 'heading'}>{value ?? t('review.overview.none')}</Text>
       <Text variant="caption" tone="muted">
         {note}
       </Text>

@@ -3,7 +3,7 @@ import * as z from 'zod';
 import { STATUSES, type Status, type User } from '@/domain/member/user';
 import { isPhoneSearch, searchKey } from '@/domain/moderation/search';
 import { contentOf, type Profile } from '@/domain/profile/profile';
-import { lineSchema } from '@/domain/schemas';
+import { idSchema, lineSchema } from '@/domain/schemas';
 import { normalizePhone } from '@/domain/signIn/phone';
 import { readAll } from '../core/firestore';
 import { operation } from '../core/operation';
@@ -17,6 +17,7 @@ const HAVE_JOINED: Status[] = ['accepted', 'removed'];
 
 function matching(people: Query<User>, typed: string): Query<User> {
   if (!typed) return people;
+  if (idSchema.safeParse(typed).success) return people.where('id', '==', typed.toLowerCase());
   if (!isPhoneSearch(typed)) return people.where('searchKeys', 'array-contains', searchKey(typed));
   const phone = normalizePhone(typed) ?? normalizePhone(typed.replace(/^(00)?/, '+'));
   return people.where('phone', '==', phone ?? typed);

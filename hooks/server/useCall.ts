@@ -24,7 +24,16 @@ export function useCall<Name extends OperationName>(
   });
 }
 
+async function invalidate(name: OperationName): Promise<void> {
+  const queryKey = [name];
+  // React Query joins a first load instead of restarting it, and its reply may predate the change.
+  const isFirstLoad =
+    queryClient.isFetching({ queryKey, predicate: ({ state }) => state.data === undefined }) > 0;
+  await queryClient.invalidateQueries({ queryKey });
+  if (isFirstLoad) await queryClient.invalidateQueries({ queryKey }, { cancelRefetch: false });
+}
+
 /** Marks these operations' replies as out of date, and asks again for those on screen. */
 export async function refresh(...names: OperationName[]): Promise<void> {
-  await Promise.all(names.map((name) => queryClient.invalidateQueries({ queryKey: [name] })));
+  await Promise.all(names.map(invalidate));
 }

@@ -28,7 +28,7 @@ export const text = {
     readyMade: 'Ready-made notes',
   },
   audit: {
-    subtitle: 'Everything staff have done, newest first',
+    subtitle: 'Every staff action, newest first',
     nameless: 'No name on record',
     empty: {
       title: 'Nothing logged yet',

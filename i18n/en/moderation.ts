@@ -76,6 +76,7 @@ export const text = {
     },
   },
   notices: {
+    note: 'In their words',
     acknowledge: 'I understand',
     warn: {
       title: 'A warning from the committee',

@@ -98,11 +98,11 @@ export const text = {
     },
   },
   overview: {
-    subtitle: 'How the committee is keeping up',
+    subtitle: 'How we are keeping up',
     span: 'Period',
     none: 'None yet',
     waiting: 'Waiting now',
-    longestWait: 'The longest for {{time}}',
+    longestWait: 'Longest: {{time}}',
     queueClear: 'The queue is clear',
     submitted: 'Applications',
     perDay: '{{average, number(maximumFractionDigits: 1)}} a day',

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import Ads from '@/app/console/ads';
 import Applications from '@/app/console/applications';
 import AuditLog from '@/app/console/audit';
@@ -11,9 +11,12 @@ import { refuse } from '@/domain/errors';
 import { sumOf } from '@/domain/review/totals';
 import { DAY, HOUR } from '@/domain/time';
 import { PAUSE_BEFORE_DECIDING } from '@/hooks/review/useDecision';
+import { useHotkeys } from '@/hooks/ui/useHotkeys';
 import { callsTo, setReplies } from './support/api';
 import { advance, renderScreen, setDocuments } from './support/renderScreen';
 import { NOW, sampleProfile } from './support/samples';
+
+jest.mock('@/hooks/ui/useHotkeys');
 
 const REVIEWER = { role: 'reviewer' } as const;
 const page = <Item,>(...items: Item[]) => ({ items, next: null });
@@ -61,8 +64,12 @@ test('presses that follow a decision without a pause do not decide the next pers
   await advance(PAUSE_BEFORE_DECIDING);
   await press('Accept');
   screen.getByRole('heading', { name: 'Darius, 31' });
-  await advance(PAUSE_BEFORE_DECIDING / 2);
   await press('Accept');
+  for (let presses = 0; presses < 5; presses++) {
+    await advance(PAUSE_BEFORE_DECIDING / 2);
+    act(jest.mocked(useHotkeys).mock.lastCall![0].a!);
+  }
+  await advance(10);
   expect(callsTo('review.decide')).toEqual([
     { applicationId: 'Simone', version: 1, decision: 'accepted', note: '' },
   ]);
@@ -136,6 +143,23 @@ test('Members says why half a number finds nobody', async () => {
   expect(callsTo('moderation.search').at(-1)).toEqual({ query: '404 555', after: null });
 });
 
+test('a link opens a member who is beyond the first page', async () => {
+  const member = (id: string) => ({
+    ...applicant(id, 0),
+    status: 'accepted' as const,
+    phoneEnding: '0123',
+  });
+  await open(Members, {
+    user: REVIEWER,
+    url: '/?id=Zora',
+    replies: {
+      'moderation.search': ({ query }) => page(member(query || 'Caleb')),
+      'moderation.history': [],
+    },
+  });
+  await screen.findByRole('heading', { name: 'Zora, 31' });
+});
+
 test('a sponsor card’s form marks what is missing, and sends nothing', async () => {
   await open(Ads, { user: REVIEWER, replies: { 'ads.list': page() } });
   await press('Add the first');
@@ -156,7 +180,7 @@ test('the overview works out the wait and the acceptance rate', async () => {
     user: REVIEWER,
     replies: { 'review.overview': overview, 'staff.counts': {} },
   });
-  for (const text of ['6 hours', '75%', 'The longest for 3 days']) screen.getByText(text);
+  for (const text of ['6 hours', '75%', 'Longest: 3 days']) screen.getByText(text);
   screen.getByLabelText('Applications a day, Jan 7 to Jan 7. The highest was 5.');
 });
 

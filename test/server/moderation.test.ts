@@ -13,7 +13,7 @@ const people = peopleOn(server);
 const ruth = await people.createStaff('reviewer', 'Ruth');
 const odessa = await people.createStaff('moderator', 'Odessa');
 await people.createMember({ firstName: 'Zoë-Renée', phone: '+14045550123' });
-await people.createMember({ firstName: 'D’Andre', phone: '+442079460958' });
+const dandre = await people.createMember({ firstName: 'D’Andre', phone: '+442079460958' });
 await people.createApplicant({ firstName: 'Waverly' });
 
 const find = async (staff: Person, query: string) =>
@@ -24,6 +24,10 @@ test.each([
   ['D’Andre', ["d'andre", 'Dandr', '+44 20 7946 0958', '44 20 7946 0958', '0044 2079460958']],
 ])('%s is found by name or phone, however it is spelled', async (name, spellings) => {
   for (const typed of spellings) expect(await find(odessa, typed), typed).toEqual([name]);
+});
+
+test('an account id finds its member', async () => {
+  expect(await find(odessa, dandre.id)).toEqual(['D’Andre']);
 });
 
 test('half a number or bare punctuation finds nobody, and only a reviewer finds applicants', async () => {
