@@ -1,5 +1,5 @@
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import { ProgressBar as PaperProgressBar } from 'react-native-paper';
+import { Bar } from '@/components/ui/indicators';
 import { radius } from '@/constants/theme';
 
 interface ProgressBarProps {
@@ -10,7 +10,6 @@ interface ProgressBarProps {
 }
 
 export function ProgressBar({ label, value, style }: ProgressBarProps) {
-  // Paper's own bar tells a browser no value, so the frame speaks for it.
   return (
     <View
       accessible
@@ -22,7 +21,7 @@ export function ProgressBar({ label, value, style }: ProgressBarProps) {
       style={style}
     >
       <View aria-hidden style={styles.bar}>
-        <PaperProgressBar progress={value} style={styles.bar} />
+        <Bar progress={value} style={styles.bar} />
       </View>
     </View>
   );

@@ -1,4 +1,4 @@
-import { ActivityIndicator } from 'react-native-paper';
+import { ActivityIndicator } from '@/components/ui/indicators';
 import { useTheme } from '@/hooks/ui/useTheme';
 import { t } from '@/i18n';
 

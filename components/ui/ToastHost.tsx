@@ -11,6 +11,7 @@ import { ThemeScope } from '@/components/ui/ThemeScope';
 import { useToast, type ToastContent } from '@/components/ui/toast';
 import { Touchable } from '@/components/ui/Touchable';
 import { layout, radius, shadows, space, themes } from '@/constants/theme';
+import { NATIVE_DRIVER } from '@/hooks/ui/useEased';
 import { useOverlays } from '@/hooks/ui/useOverlays';
 import { useReducedMotion } from '@/hooks/ui/useReducedMotion';
 
@@ -33,7 +34,8 @@ export function ToastHost({ overlayId }: { overlayId?: string }) {
 
 function Flash({ content }: { content: ToastContent }) {
   const flash = useRef<FlashMessage>(null);
-  const animated = !useReducedMotion();
+  // The library slides it in by the native driver, which a browser lacks.
+  const animated = !useReducedMotion() && NATIVE_DRIVER;
   useEffect(() => flash.current?.showMessage({ message: content.message }), [content]);
 
   return (

@@ -1,8 +1,4 @@
 import { ThemeProvider as NavigationThemeProvider } from '@react-navigation/native';
-import type { LucideIcon } from 'lucide-react-native';
-import Check from 'lucide-react-native/icons/check';
-import Search from 'lucide-react-native/icons/search';
-import X from 'lucide-react-native/icons/x';
 import type { PropsWithChildren } from 'react';
 import { useColorScheme } from 'react-native';
 import { PaperProvider } from 'react-native-paper';
@@ -14,15 +10,6 @@ import { ThemeScope } from '@/components/ui/ThemeScope';
 import { ToastHost } from '@/components/ui/ToastHost';
 import { useAppearance } from '@/store/appearance';
 
-const PAPER_ICONS: Record<string, LucideIcon> = { check: Check, close: X, magnify: Search };
-
-function PaperIcon({ name, color, size }: { name: string; color?: string; size: number }) {
-  const Glyph = PAPER_ICONS[name];
-  return Glyph ? <Glyph color={color} size={size} /> : null;
-}
-
-const paperSettings = { icon: PaperIcon, rippleEffectEnabled: false };
-
 export function UiProvider({ children }: PropsWithChildren) {
   const system = useColorScheme() === 'dark' ? 'dark' : 'light';
   const name = useAppearance(({ scheme }) => (scheme === 'system' ? system : scheme));
@@ -30,7 +17,7 @@ export function UiProvider({ children }: PropsWithChildren) {
   return (
     <SafeAreaProvider>
       <InputProviders>
-        <PaperProvider theme={paperThemes[name]} settings={paperSettings}>
+        <PaperProvider theme={paperThemes[name]}>
           <NavigationThemeProvider value={navigationThemes[name]}>
             <ThemeScope name={name}>
               {children}

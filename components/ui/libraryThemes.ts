@@ -1,11 +1,12 @@
 import { DefaultTheme, type Theme as NavigationTheme } from '@react-navigation/native';
-import { configureFonts, MD3DarkTheme, MD3LightTheme, type MD3Theme } from 'react-native-paper';
+import { configureFonts, DefaultTheme as base, type MD3Theme } from 'react-native-paper';
 import { fixedColors, fonts, themes, type Theme } from '@/constants/theme';
 
+// Importing MD3DarkTheme would bring in all of Paper, since its Babel plugin does not know the name.
 function toPaper({ dark, colors }: Theme): MD3Theme {
-  const base = dark ? MD3DarkTheme : MD3LightTheme;
   return {
     ...base,
+    dark,
     fonts: configureFonts({
       config: { fontFamily: fonts.regular, fontWeight: 'normal', letterSpacing: 0 },
     }),

@@ -1,0 +1,1 @@
+export { ActivityIndicator, ProgressBar as Bar } from 'react-native-paper';
