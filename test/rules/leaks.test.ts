@@ -21,10 +21,15 @@ const VIEWERS = {
   async 'a stranger'({ createMember, swipe }, hidden) {
     const viewer = await createMember({ tier: 'vip' });
     const id = randomUUID();
-    await swipe(viewer, hidden, 'pass');
     await hidden.call('incognito.set', { on: true });
     await swipe(hidden, viewer, 'like', id);
     await hidden.call('discover.rewind', { id });
+    return viewer;
+  },
+  async 'someone who passed on her earlier'({ createMember, swipe }, hidden) {
+    const viewer = await createMember({ tier: 'deluxe' });
+    await swipe(viewer, hidden, 'pass');
+    await hidden.call('incognito.set', { on: true });
     return viewer;
   },
   async 'a blocked member'({ createMember, swipe }, hidden) {

@@ -42,9 +42,10 @@ async function transcript(writer: number, steps: [string, number][]) {
     unmute: async () => ask('lounge.unmute', { id: (await ask('lounge.mutes'))[0]?.id ?? '' }),
     report: () => ask('lounge.report', { id: random.id(), postId: threadId, reason: 'other' }),
   };
-  const look = () =>
+  const look = async () =>
     Promise.all([
-      ask('lounge.threads'),
+      // First, since opening the thread clears its mark in the list.
+      await ask('lounge.threads'),
       ask('lounge.thread', { threadId }),
       ask('safety.blocked'),
       ask('members.cards', { ids: suspects.map(({ id }) => id) }),
