@@ -132,7 +132,7 @@ service cloud.firestore {
     // Only the recipient reads one, so nothing tells its sender that it was declined.
     match /directMessages/{id} {
       allow read: if isOwner(resource.data.toId) && resource.data.status == 'pending'
-        && isMember(request.auth.uid);
+        && resource.data.withheld == false && isMember(request.auth.uid);
     }
 
     match /revisions/{feed} {

@@ -5,6 +5,7 @@ import { application } from './application';
 import { billing } from './billing';
 import { chat } from './chat';
 import { discover } from './discover';
+import { hiding } from './hiding';
 import { incognito } from './incognito';
 import { intentions } from './intentions';
 import { likes } from './likes';
@@ -13,6 +14,7 @@ import { media } from './media';
 import { members } from './members';
 import { moderation } from './moderation';
 import { notifications } from './notifications';
+import { pause } from './pause';
 import { places } from './places';
 import { profile } from './profile';
 import { reports } from './reports';
@@ -28,6 +30,7 @@ const others = [
   billing,
   chat,
   discover,
+  hiding,
   incognito,
   intentions,
   likes,
@@ -36,6 +39,7 @@ const others = [
   members,
   moderation,
   notifications,
+  pause,
   places,
   profile,
   reports,
@@ -56,6 +60,7 @@ export const operations = {
   ...billing.operations,
   ...chat.operations,
   ...discover.operations,
+  ...hiding.operations,
   ...incognito.operations,
   ...intentions.operations,
   ...likes.operations,
@@ -64,6 +69,7 @@ export const operations = {
   ...members.operations,
   ...moderation.operations,
   ...notifications.operations,
+  ...pause.operations,
   ...places.operations,
   ...profile.operations,
   ...reports.operations,

@@ -33,8 +33,9 @@ export function warningFor(
     date: formatDate(entitlement.expiresAt),
   });
   const isHidden = user.incognito && tierAt(entitlement, now) === 'vip';
+  const outcome = user.pauseOnLapse || user.pausedBy ? 'pause.warning' : 'incognito.warning';
   return {
     title: t(`billing.warnings.${trouble}.title`),
-    body: isHidden ? t('incognito.warning', { warning }) : warning,
+    body: isHidden ? t(outcome, { warning }) : warning,
   };
 }

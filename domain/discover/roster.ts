@@ -11,6 +11,7 @@ export interface RosterEntry extends Point {
   gender: Gender;
   interestedIn: Gender[];
   incognitoUntil: number;
+  pausedFrom: number | null;
   verified: boolean;
   traits: Traits;
 }
@@ -41,6 +42,7 @@ export function placementsOf(listing: Listing): Placement[] {
       birthdate,
       seeking,
       incognitoUntil,
+      listing.pausedFrom ?? '',
       visit?.until ?? 0,
       Number(listing.verified),
       packTraits(traitsOf(listing)),
@@ -63,6 +65,7 @@ export function readEntry(
     birthdate = '',
     seeking = '',
     incognitoUntil,
+    pausedFrom,
     visitUntil,
     verified,
     traits = '',
@@ -78,6 +81,7 @@ export function readEntry(
     gender,
     interestedIn: GENDERS.filter((wanted) => seeking.includes(wanted.charAt(0))),
     incognitoUntil: Number(incognitoUntil),
+    pausedFrom: pausedFrom ? Number(pausedFrom) : null,
     verified: verified === '1',
     traits: unpackTraits(traits),
   };

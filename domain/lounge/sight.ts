@@ -1,9 +1,9 @@
-import { isIncognito } from '../member/listing';
+import { isIncognito, isPaused } from '../member/listing';
 import { canSee, type Encounter, type Presence } from '../member/visibility';
 import type { LoungePost } from './post';
 
 export function isNameless(post: LoungePost, author: Presence, now: number): boolean {
-  return post.writtenIncognito || isIncognito(author, now);
+  return post.writtenIncognito || isIncognito(author, now) || isPaused(author, now);
 }
 
 interface Reading extends Encounter {

@@ -1,5 +1,6 @@
 import { heldUntil, type Entitlement } from '../billing/entitlement';
 import type { Point } from '../geo';
+import { numberKeyOf } from '../hiding/keys';
 import { contentOf, type Profile, type ProfileContent } from '../profile/profile';
 import type { User } from './user';
 
@@ -21,7 +22,17 @@ export interface Listing extends ProfileContent {
   home: Point;
   visit: Visit | null;
   incognitoUntil: number;
+  pausedFrom: number | null;
+  /** How this member would stand in another's `hiddenNumbers`. */
+  numberKey: string;
+  hiddenNumbers: string[];
   verified: boolean;
+}
+
+/** A pause that waits for the end of VIP is known beforehand, so it begins by the clock. */
+export function pauseStart({ user, entitlement }: Omit<Member, 'profile'>): number | null {
+  if (user.pausedBy) return 0;
+  return user.incognito && user.pauseOnLapse ? heldUntil(entitlement, 'vip') : null;
 }
 
 export function listingOf({ user, profile, entitlement }: Member): Listing | null {
@@ -34,6 +45,9 @@ export function listingOf({ user, profile, entitlement }: Member): Listing | nul
     home: { lat: profile.homeLat, lng: profile.homeLng },
     visit: isVisiting ? { city, lat, lng, until: heldUntil(entitlement, 'deluxe') } : null,
     incognitoUntil: user.incognito ? heldUntil(entitlement, 'vip') : 0,
+    pausedFrom: pauseStart({ user, entitlement }),
+    numberKey: numberKeyOf(user.identityKey),
+    hiddenNumbers: user.hiddenNumbers,
     verified: user.verified,
   };
 }
@@ -51,4 +65,8 @@ export function isIncognito(
   now: number,
 ): boolean {
   return now < incognitoUntil;
+}
+
+export function isPaused({ pausedFrom }: Pick<Listing, 'pausedFrom'>, now: number): boolean {
+  return pausedFrom !== null && now >= pausedFrom;
 }

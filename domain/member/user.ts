@@ -37,6 +37,11 @@ export interface User {
   selfieSentAt: number | null;
   /** Whether a member's invitation is on the application. */
   vouched: boolean;
+  pausedBy: 'choice' | 'lapse' | null;
+  /** Whether to pause if the end of VIP turns incognito off. */
+  pauseOnLapse: boolean;
+  /** The keyed hashes of the phone numbers whose owners may not see this person. */
+  hiddenNumbers: string[];
   role: Role | null;
   /** How other staff see this person in the console. */
   staffName: string | null;
@@ -77,6 +82,9 @@ export function newUser(account: Pick<User, 'id' | 'phone' | 'identityKey'>, now
     selfie: null,
     selfieSentAt: null,
     vouched: false,
+    pausedBy: null,
+    pauseOnLapse: false,
+    hiddenNumbers: [],
     role: null,
     staffName: null,
     timeZone: 'UTC',

@@ -1,5 +1,5 @@
 import type { Relation } from '../pair/relation';
-import { isIncognito, type Listing } from './listing';
+import { isIncognito, isPaused, type Listing } from './listing';
 
 /**
  * Where one member would meet another, from the most open place to the least:
@@ -11,14 +11,20 @@ import { isIncognito, type Listing } from './listing';
  */
 export type Setting = 'lounge' | 'profile' | 'approach' | 'deck' | 'chat';
 
-export type Presence = Pick<Listing, 'id' | 'gender' | 'interestedIn' | 'incognitoUntil'>;
+export type Presence = Pick<
+  Listing,
+  'id' | 'gender' | 'interestedIn' | 'incognitoUntil' | 'pausedFrom'
+>;
 
 export interface Encounter {
-  viewer: Presence;
-  /** Missing for anyone who is not an accepted member. */
-  target: Presence | undefined;
+  viewer: Presence & Pick<Listing, 'numberKey'>;
+  /** Missing for anyone who is not an accepted member. A roster entry has no room for numbers. */
+  target: (Presence & Partial<Pick<Listing, 'hiddenNumbers'>>) | undefined;
   relation: Relation;
 }
+
+export const hidesFrom = (target: Encounter['target'], viewer: Encounter['viewer']) =>
+  target?.hiddenNumbers?.includes(viewer.numberKey) ?? false;
 
 /** The one rule for who sees whom. */
 export function canSee(
@@ -31,8 +37,10 @@ export function canSee(
   if (viewer.id === target.id) return setting === 'profile';
   if (relation.match !== 'none') return relation.match === 'active' && setting !== 'deck';
   if (setting === 'chat') return false;
+  if (hidesFrom(target, viewer)) return false;
   if (isIncognito(target, now) && !relation.likesViewer) return false;
-  if (setting === 'profile') return true;
+  if (setting === 'profile') return !isPaused(target, now) || relation.awaitsViewer;
+  if (isPaused(viewer, now) || isPaused(target, now)) return false;
 
   const isMutual =
     viewer.interestedIn.includes(target.gender) && target.interestedIn.includes(viewer.gender);

@@ -16,7 +16,13 @@ export interface Request extends Act {
   /** The recipient's prompt that the text answers. */
   quote: PromptAnswer | null;
   status: RequestStatus;
+  /** Kept from its recipient, who may not see its sender. */
+  withheld: boolean;
 }
+
+/** Whether a request stands in its recipient's list. */
+export const isListed = (request: Request | null) =>
+  request?.status === 'pending' && !request.withheld;
 
 /** What one person has done toward the other. A like can follow a pass, by Second Chance. */
 export interface Side {

@@ -24,6 +24,7 @@ export interface DirectMessage {
   quote: PromptAnswer | null;
   sentAt: number;
   status: RequestStatus;
+  withheld: boolean;
 }
 
 /** `blocks/{blockerId}_{blockedId}` */

@@ -4,7 +4,8 @@ import { relationOf } from './relation';
 
 export type PairEvent =
   | { type: SwipeAction | 'rewind'; id: string }
-  | ({ type: 'request'; withLike: boolean } & Pick<Request, 'id' | 'text' | 'quote'>)
+  | ({ type: 'request'; withLike: boolean } & Pick<Request, 'id' | 'text' | 'quote' | 'withheld'>)
+  | { type: 'withhold'; withheld: boolean }
   | { type: 'accept' | 'decline' | 'unmatch' | 'block' | 'unblock' | 'leave' | 'erase' };
 
 function withMine(pair: Pair, change: Partial<Side>): Pair {
@@ -73,9 +74,12 @@ export function reducePair(pair: Pair, event: PairEvent, now: number): Pair {
       return withMine(pair, { pass: { id: event.id, at: now } });
     case 'request': {
       requireOpen(pair);
-      const { id, text, quote, withLike } = event;
-      return sendRequest(pair, { id, text, quote, at: now, status: 'pending' }, withLike);
+      const { id, text, quote, withheld, withLike } = event;
+      return sendRequest(pair, { id, text, quote, withheld, at: now, status: 'pending' }, withLike);
     }
+    case 'withhold':
+      if (pair.mine.request?.status !== 'pending') return pair;
+      return withMine(pair, { request: { ...pair.mine.request, withheld: event.withheld } });
     case 'rewind':
       return rewind(pair, event.id);
     case 'accept':

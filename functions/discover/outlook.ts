@@ -5,7 +5,7 @@ import type { Server } from '../core/server';
 import { listings } from '../members/collections';
 import { readRelations } from '../pairs/seen';
 
-/** A member and how they stand with everyone, in five reads. Each person shown then costs one more. */
+/** A member and how they stand with everyone, in four reads. Each person shown then costs one more. */
 export async function readOutlook(server: Server, viewerId: string) {
   const [[viewer], relationWith] = await Promise.all([
     readAll(server.db, [listings(server).doc(viewerId)]),

@@ -10,6 +10,7 @@ import { canSee } from '@/domain/member/visibility';
 import { shownAge, utcDate } from '@/domain/profile/age';
 import { idSchema } from '@/domain/schemas';
 import { operation } from '../core/operation';
+import { readHiderIds } from '../hiding/hiders';
 import { signedCard } from '../members/encounters';
 import { readOutlook } from './outlook';
 import { readNearby } from './rosters';
@@ -28,12 +29,17 @@ export const page = operation({
     const today = utcDate(now);
     const centre = positionAt(viewer, now);
     const ownTraits = traitsOf(viewer);
-    const held = new Set(heldIds);
+    const [nearby, hiderIds] = await Promise.all([
+      readNearby(server, centre, filters.maxKm, viewer.interestedIn),
+      readHiderIds(server, viewer.numberKey),
+    ]);
+    // Left to the listings alone, those who hide from the viewer would leave a gap in every page.
+    const skipped = new Set([...heldIds, ...hiderIds]);
 
     const candidates: Candidate[] = [];
-    for (const target of await readNearby(server, centre, filters.maxKm, viewer.interestedIn)) {
+    for (const target of nearby) {
       const relation = relationWith(target.id);
-      if (held.has(target.id) || !canSee({ viewer, target, relation }, 'deck', now)) continue;
+      if (skipped.has(target.id) || !canSee({ viewer, target, relation }, 'deck', now)) continue;
       const { id, traits, verified } = target;
       const [km, age] = [wholeKm(centre, target), shownAge(target.birthdate, today)];
       if (passesFilters(filters, { km, age, verified, ...traits })) {

@@ -7,6 +7,7 @@ import { flip } from '@/domain/pair/pair';
 import { packRelation, relationOf } from '@/domain/pair/relation';
 import { pagesOf } from '../core/firestore';
 import type { Server } from '../core/server';
+import { hiders, layOutHiders } from '../hiding/hiders';
 import { listings, users } from '../members/collections';
 import { readMember } from '../members/save';
 import { pairs } from '../pairs/collections';
@@ -65,7 +66,7 @@ async function layOutPairs(server: Server): Promise<Map<string, Seen>> {
   return shards;
 }
 
-/** Derives the listings, rosters and seen documents anew. A change made while it runs can be missed. */
+/** Derives the listings, rosters, hiders and seen documents anew. A change made meanwhile can be missed. */
 export async function rebuild(server: Server) {
   const members: Member[] = [];
   for await (const page of pagesOf(users(server).select())) {
@@ -78,6 +79,7 @@ export async function rebuild(server: Server) {
     new Map(layout.listings.map((listing) => [listing.id, listing])),
   );
   await replaceAll(rosters(server), layout.rosters);
+  await replaceAll(hiders(server), layOutHiders(layout.listings));
   for (const { user } of members) {
     const rosterIds = layout.rosterIds.get(user.id) ?? {};
     if (!isDeepStrictEqual(rosterIds, user.rosterIds))

@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { settleIncognito } from '@/domain/incognito/lapse';
+import { incognitoAgain, settleIncognito } from '@/domain/incognito/lapse';
 import { feature } from '../core/feature';
 import { pagesOf } from '../core/firestore';
 import { operation } from '../core/operation';
@@ -15,7 +15,9 @@ const set = operation({
   async run(server, { on }, caller) {
     await changeMember(server, caller.id, ({ user }, transaction) => {
       bumpRevision(server, transaction, 'lounge');
-      return { user: { ...user, incognito: on, incognitoLapse: null } };
+      return {
+        user: on ? incognitoAgain(user) : { ...user, incognito: false, incognitoLapse: null },
+      };
     });
   },
 });

@@ -5,7 +5,7 @@ import type { Writer } from '../core/firestore';
 import type { Server } from '../core/server';
 import { notify } from '../notifications/notify';
 
-/** Keeps incognito in step with the plan, and tells a member whom that makes visible. */
+/** Keeps incognito in step with the plan, and tells a member when that ends it. */
 export function followPlan(server: Server, writer: Writer, before: Member, after: Member): Member {
   const user = settleIncognito(before, after, server.now());
   if (after.user.incognito && !user.incognito && user.status === 'accepted' && !user.deletedAt) {
@@ -13,7 +13,7 @@ export function followPlan(server: Server, writer: Writer, before: Member, after
       toId: user.id,
       kind: 'account',
       title: t('incognito.ended.title'),
-      body: t('incognito.ended.body'),
+      body: t(user.pausedBy ? 'pause.afterLapse' : 'incognito.ended.body'),
       path: '/settings',
     });
   }

@@ -16,7 +16,7 @@ async function blankPost(server: Server, { id: authorId, user }: Caller, id: str
   return {
     id,
     authorId,
-    writtenIncognito: user.incognito,
+    writtenIncognito: user.incognito || user.pausedBy !== null,
     hiddenFrom: blockedIds.map((userId) => blockKey(server, id, userId)),
     parentId: null,
     title: '',

@@ -14,7 +14,9 @@ export const personalData: PersonalData = {
   async erase(server, userId) {
     await server.db.runTransaction(async (transaction) => {
       const member = await readMember(server, userId, transaction);
-      if (member) await saveMember(server, transaction, member, { ...member, profile: null });
+      if (!member) return;
+      const user = { ...member.user, hiddenNumbers: [] };
+      await saveMember(server, transaction, member, { ...member, user, profile: null });
     });
     await erasePairs(server, userId);
     await dailyCounters(server).doc(userId).delete();

@@ -9,7 +9,9 @@ import { readAll, writeChange } from '../core/firestore';
 import { bumpRevision } from '../core/revisions';
 import type { Server } from '../core/server';
 import { placeInRosters } from '../discover/rosters';
+import { indexHiders } from '../hiding/hiders';
 import { followPlan } from '../incognito/lapse';
+import { followCover } from '../requests/withhold';
 import { entitlements, listings, profiles, users } from './collections';
 
 export async function readMember(
@@ -63,6 +65,8 @@ export async function saveMember(
   writeChange(transaction, profiles(server).doc(id), before.profile, profile);
   writeChange(transaction, entitlements(server).doc(id), before.entitlement, after.entitlement);
   writeChange(transaction, listings(server).doc(id), listedBefore, listed);
+  indexHiders(server, transaction, listedBefore, listed);
+  followCover(server, transaction, listedBefore, listed);
   return { ...after, user, profile };
 }
 

@@ -7,7 +7,8 @@ import { relationOf } from '@/domain/pair/relation';
 import { closeMatch, openMatch } from '../chat/matches';
 import { writeChange, type Writer } from '../core/firestore';
 import type { Server } from '../core/server';
-import { sealChat } from '../safety/seal';
+import { reviewRequests } from '../requests/withhold';
+import { sealChat, sealRequest } from '../safety/seal';
 import { blocks, directMessages, pairs, readPair, swipeRef } from './collections';
 import { markSeen } from './seen';
 
@@ -27,6 +28,11 @@ function mirrorSide(server: Server, writer: Writer, before: Pair, after: Pair): 
   );
   writeChange(writer, blocks(server).doc(id), blockOf(before), blockOf(after));
   if (!isDeepStrictEqual(relationOf(before), relationOf(after))) markSeen(server, writer, after);
+  // A like, or its rewind, decides whether an incognito sender shows.
+  const { mine, theirs } = after;
+  const stillWaits = before.mine.request && mine.request?.status === 'pending';
+  if (stillWaits && before.mine.like !== mine.like)
+    reviewRequests.enqueue(server, writer, { fromId: mine.userId, toId: theirs.userId });
 }
 
 /** The only writer of a pair, and with it of its swipes, direct messages, blocks and match. */
@@ -51,6 +57,7 @@ export async function applyEvent(
   const after = reducePair(before, event, server.now());
   if (before.match === 'active' && after.match === 'ended')
     await sealChat(server, transaction, after);
+  if (after.match === 'none') await sealRequest(server, transaction, before, after);
   savePair(server, transaction, before, after);
   return after;
 }

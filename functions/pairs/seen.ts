@@ -4,17 +4,17 @@ import { packRelation, relationOf, unpackRelation, type Relation } from '@/domai
 import { collection, readAll, type Writer } from '../core/firestore';
 import type { Server } from '../core/server';
 
-/** `seen/{uid}_{shard}`: a mirror of one member's pairs, so that all of them cost four reads. */
+/** `seen/{uid}_{shard}`: a mirror of one member's pairs, so that all of them cost three reads. */
 export interface Seen {
   marks?: Record<string, number>;
 }
 
-const SHARDS = 4;
+const SHARDS = 3;
 
 export const seen = collection<Seen>('seen');
 
-// Ids are random UUIDs, so their first digit is already a hash.
-const shardOf = (id: string) => parseInt(id.charAt(0), 16) % SHARDS;
+// Ids are random UUIDs, so their first digits are already a hash.
+const shardOf = (id: string) => parseInt(id.slice(0, 2), 16) % SHARDS;
 
 export const seenId = ({ mine, theirs }: Pair) => `${mine.userId}_${shardOf(theirs.userId)}`;
 

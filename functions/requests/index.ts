@@ -8,6 +8,7 @@ import { approach } from '../pairs/approach';
 import { changePair } from '../pairs/change';
 import { personalData } from './personalData';
 import { send } from './send';
+import { reviewRequests } from './withhold';
 
 const senderInput = z.object({ fromId: idSchema });
 
@@ -33,5 +34,6 @@ const decline = operation({
 
 export const requests = feature({
   operations: { 'requests.send': send, 'requests.accept': accept, 'requests.decline': decline },
+  jobs: [reviewRequests],
   personalData,
 });

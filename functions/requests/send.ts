@@ -1,4 +1,5 @@
 import { isIncognito } from '@/domain/member/listing';
+import { hidesFrom } from '@/domain/member/visibility';
 import { pairId } from '@/domain/pair/pair';
 import { holdsHiddenWord } from '@/domain/requests/hiddenWords';
 import { requestSchema } from '@/domain/requests/schema';
@@ -26,6 +27,7 @@ export const send = operation({
         id,
         text,
         quote: target.prompts.find(({ q }) => q === prompt) ?? null,
+        withheld: hidesFrom(viewer, target),
         withLike: isIncognito(viewer, server.now()),
       });
 

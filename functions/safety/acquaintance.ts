@@ -6,11 +6,11 @@ import type { Server } from '../core/server';
 import { readVisible } from '../members/encounters';
 import { readMember } from '../members/save';
 import { readPair } from '../pairs/collections';
-import { sealedChats } from './collections';
+import { sealedChats, sealedRequestRef } from './collections';
 import { partyOf } from './seal';
 
 const haveMet = ({ mine, theirs, match }: Pair) =>
-  match !== 'none' || theirs.request !== null || mine.blockedAt !== null;
+  match !== 'none' || theirs.request?.withheld === false || mine.blockedAt !== null;
 
 /**
  * Someone whom a member may block or report: they can see them now, or have had to do with them.
@@ -23,15 +23,20 @@ export async function requireAcquaintance(
   id: string,
 ) {
   if (id === myId) refuse('memberUnavailable');
-  const [[visible], pair, member, [sealed]] = await Promise.all([
+  const [[visible], pair, member, [chat, request]] = await Promise.all([
     readVisible(server, myId, [id], 'profile', transaction),
     readPair(server, myId, id, transaction),
     readMember(server, id, transaction),
-    readAll(transaction, [sealedChats(server).doc(pairId(myId, id))]),
+    readAll(transaction, [
+      sealedChats(server).doc(pairId(myId, id)),
+      sealedRequestRef(server, id, myId),
+    ]),
   ]);
-  const remembered = sealed && server.now() < sealed.expiresAt ? sealed.parties : [];
+  const remembered = chat && server.now() < chat.expiresAt ? chat.parties : [];
+  const sealedRequest = request && server.now() < request.expiresAt ? request : undefined;
   const party =
     remembered.find((other) => other.id === id) ??
+    sealedRequest?.sender ??
     (visible || haveMet(pair) ? partyOf(member) : undefined);
-  return { party: party ?? refuse('memberUnavailable'), pair, member };
+  return { party: party ?? refuse('memberUnavailable'), pair, member, sealedRequest };
 }

@@ -23,7 +23,25 @@ interface Complaint extends ReportForm {
 
 async function readAuthor(server: Server, transaction: Transaction, id: string) {
   const member = await readMember(server, id, transaction);
-  return { member, party: partyOf(member) ?? refuse('memberUnavailable'), pair: null };
+  return { member, party: partyOf(member) ?? refuse('memberUnavailable'), messages: [] };
+}
+
+async function readAcquaintance(
+  server: Server,
+  transaction: Transaction,
+  myId: string,
+  id: string,
+) {
+  const { pair, sealedRequest, ...known } = await requireAcquaintance(
+    server,
+    transaction,
+    myId,
+    id,
+  );
+  const messages = await readExchange(server, pair);
+  // A deleted account's request is left only in its seal.
+  if (messages.length === 0 && sealedRequest) messages.push(sealedRequest.message);
+  return { ...known, messages };
 }
 
 /** Puts a report, with its evidence, before the committee. */
@@ -40,9 +58,9 @@ export async function fileReport(
       profiles(server).doc(caller.id),
     ]);
     if (repeated) return repeated.reporterId === caller.id ? undefined : refuse('malformed');
-    const { party, member, pair } = await (post
+    const { party, member, messages } = await (post
       ? readAuthor(server, transaction, targetId)
-      : requireAcquaintance(server, transaction, caller.id, targetId));
+      : readAcquaintance(server, transaction, caller.id, targetId));
 
     const report: Report = {
       id,
@@ -55,7 +73,7 @@ export async function fileReport(
       text: text || null,
       evidence: {
         profile: member?.profile ? plainCard(targetId, member.profile, server.now()) : null,
-        messages: pair ? await readExchange(server, pair) : [],
+        messages,
         post: post ?? null,
       },
       createdAt: server.now(),

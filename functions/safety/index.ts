@@ -5,6 +5,7 @@ import { operation } from '../core/operation';
 import { block, blocked, unblock } from './blocks';
 import { fileReport } from './fileReport';
 import { eraseExpiredChats, pastMatches } from './pastMatches';
+import { eraseExpiredRequests, pastRequests, reportPastRequest } from './pastRequests';
 import { personalData } from './personalData';
 
 const report = operation({
@@ -22,7 +23,9 @@ export const safety = feature({
     'safety.blocked': blocked,
     'safety.report': report,
     'safety.pastMatches': pastMatches,
+    'safety.pastRequests': pastRequests,
+    'safety.reportPastRequest': reportPastRequest,
   },
-  tidy: [eraseExpiredChats],
+  tidy: [eraseExpiredChats, eraseExpiredRequests],
   personalData,
 });

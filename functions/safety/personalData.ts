@@ -1,8 +1,9 @@
+import { deleteAll } from '../core/firestore';
 import { ownRecords, type PersonalData } from '../core/personalData';
 import { blocks } from '../pairs/collections';
-import { reports } from './collections';
+import { reports, sealedRequests } from './collections';
 
-/** Blocks are erased with their pairs, and reports are kept. */
+/** Blocks are erased with their pairs, reports are kept, and a sent request's seal runs its time. */
 export const personalData: PersonalData = {
   exports: {
     blocked: ownRecords(blocks, 'blockerId', ({ blockedName = '', createdAt }) => ({
@@ -17,4 +18,5 @@ export const personalData: PersonalData = {
       handled: state !== 'open',
     })),
   },
+  erase: (server, userId) => deleteAll(sealedRequests(server).where('toId', '==', userId)),
 };

@@ -21,6 +21,7 @@ export function useRequests() {
       where: [
         ['toId', '==', id],
         ['status', '==', 'pending'],
+        ['withheld', '==', false],
       ],
       orderBy: ['sentAt', 'desc'],
       limit,

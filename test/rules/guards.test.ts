@@ -128,6 +128,7 @@ test('a direct message is read by its recipient while it waits, and never by its
     id: randomUUID(),
     text: 'Hello',
     quote: null,
+    withheld: false,
     withLike: false,
   });
   const mayRead = (person) =>

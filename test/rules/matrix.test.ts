@@ -29,7 +29,10 @@ const OPEN = {
   },
   preferences: { data: { previews: true }, allowed: ['owner get', 'owner create', 'owner update'] },
   matches: { id: matchId, allowed: ['owner get'] },
-  directMessages: { data: { toId: owner.id, status: 'pending' }, allowed: ['owner get'] },
+  directMessages: {
+    data: { toId: owner.id, status: 'pending', withheld: false },
+    allowed: ['owner get'],
+  },
   revisions: { id: 'applications', allowed: ['reviewer get'] },
   'channels/{match}/messages': { allowed: ['owner get', 'owner list'] },
   'channels/{match}/typing': {

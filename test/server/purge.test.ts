@@ -16,7 +16,7 @@ vi.mock('firebase-functions/logger');
 
 /** Reports with their row in the queue and their photos, the log, and her number's hash. */
 const KEPT = ['auditLog', 'cases', 'evidence', 'identities', 'reports'];
-const SEALED = ['messages', 'typing', 'matches', 'photos', 'sealedChats'];
+const SEALED = ['messages', 'typing', 'matches', 'photos', 'sealedChats', 'sealedRequests'];
 
 /** A query that names no collection, so it also finds any subcollection that is added later. */
 async function everyDocument(projectId: string) {
