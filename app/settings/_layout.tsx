@@ -11,6 +11,7 @@ export default function SettingsLayout() {
         <Stack.Screen name="blocked" />
         <Stack.Screen name="hidden-words" />
         <Stack.Screen name="past-matches" />
+        <Stack.Screen name="past-requests" />
         <Stack.Screen name="subscription" />
       </Stack.Protected>
     </Stack>

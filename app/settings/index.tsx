@@ -4,6 +4,7 @@ import { PlanCard } from '@/components/billing/PlanCard';
 import { AccountSection } from '@/components/settings/AccountSection';
 import { AppSection } from '@/components/settings/AppSection';
 import { PrivacySection } from '@/components/settings/PrivacySection';
+import { SafetySection } from '@/components/settings/SafetySection';
 import { ConsoleLink } from '@/components/status/ConsoleLink';
 import { Header } from '@/components/ui/Header';
 import { Screen } from '@/components/ui/Screen';
@@ -22,6 +23,7 @@ export default function SettingsScreen() {
       {isMember && <PlanCard />}
       <ConsoleLink />
       {isMember && <PrivacySection />}
+      {isMember && <SafetySection />}
       <AppSection withDistance={isMember} />
       <AboutLinks />
       <AccountSection />

@@ -3,8 +3,7 @@ import moment from 'moment';
 import { useState } from 'react';
 import { MemberReportSheet } from '@/components/safety/MemberReportSheet';
 import { NameList } from '@/components/safety/NameList';
-import { SEALED_DAYS as days } from '@/domain/safety/sealedChat';
-import { DAY } from '@/domain/time';
+import { daysLeft, SEALED_DAYS as days } from '@/domain/safety/sealedChat';
 import type { NamedMember } from '@/hooks/safety/block';
 import { usePages } from '@/hooks/server/usePages';
 import { t } from '@/i18n';
@@ -27,7 +26,7 @@ export default function PastMatches() {
         subtitle={({ matchedAt, expiresAt }) =>
           t('safety.past.dates', {
             date: moment(matchedAt).format('ll'),
-            count: Math.min(days, Math.ceil((expiresAt - serverNow()) / DAY)),
+            count: daysLeft(expiresAt, serverNow()),
           })
         }
         action={(member) => ({

@@ -1,10 +1,13 @@
 import { router } from 'expo-router';
+import CalendarHeart from 'lucide-react-native/icons/calendar-heart';
 import HeartOff from 'lucide-react-native/icons/heart-off';
 import User from 'lucide-react-native/icons/user-round';
+import { useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { dateOf, nameOn } from '@/components/chat/wording';
 import { Avatar } from '@/components/media/Avatar';
 import { SafetyButton } from '@/components/safety/SafetyButton';
+import { ShareDateSheet } from '@/components/shareDate/ShareDateSheet';
 import { Header } from '@/components/ui/Header';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { Text } from '@/components/ui/Text';
@@ -35,6 +38,13 @@ export function ChatHeader({ match, card, isCardLoading, now, onReport }: ChatHe
   const month = useWindowDimensions().width < FULL_MONTH_FROM ? 'MMM' : 'MMMM';
   const unmatch = useUnmatch(match.id, name);
   const openProfile = () => router.push(`/member/${id}`);
+  const [sharing, setSharing] = useState(false);
+  const shareDate = {
+    title: t('shareDate.title'),
+    subtitle: t('shareDate.hint'),
+    icon: CalendarHeart,
+    onPress: () => setSharing(true),
+  };
 
   const menu = (
     <SafetyButton
@@ -43,6 +53,7 @@ export function ChatHeader({ match, card, isCardLoading, now, onReport }: ChatHe
       onBlocked={leaveChat}
       actions={[
         { title: t('chat.viewProfile'), icon: User, onPress: openProfile },
+        ...(card ? [shareDate] : []),
         {
           title: t('chat.unmatch.action'),
           subtitle: t('chat.unmatch.hint'),
@@ -75,6 +86,7 @@ export function ChatHeader({ match, card, isCardLoading, now, onReport }: ChatHe
           </Text>
         </View>
       </Touchable>
+      {card && <ShareDateSheet card={card} visible={sharing} onClose={() => setSharing(false)} />}
     </Header>
   );
 }

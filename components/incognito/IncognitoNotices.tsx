@@ -8,6 +8,7 @@ import { Text } from '@/components/ui/Text';
 import { toast } from '@/components/ui/toast';
 import { usePlanWarning } from '@/hooks/billing/usePlanWarning';
 import { useIncognito } from '@/hooks/incognito/useIncognito';
+import { usePause } from '@/hooks/pause/usePause';
 import { useChange } from '@/hooks/server/useChange';
 import { t } from '@/i18n';
 
@@ -24,6 +25,7 @@ export function IncognitoNotices() {
 
 function LapseSheet() {
   const { setOn } = useIncognito();
+  const paused = usePause().on;
   const [open, setOpen] = useState(true);
   // If the server does not hear of it, the member is simply told again next time.
   const { mutate } = useChange('incognito.acknowledgeLapse', { onError: () => undefined });
@@ -48,7 +50,7 @@ function LapseSheet() {
         </>
       }
     >
-      <Text>{t('incognito.ended.body')}</Text>
+      <Text>{t(paused ? 'pause.afterLapse' : 'incognito.ended.body')}</Text>
       <Banner icon={Eye} message={t('incognito.ended.staysOff')} />
     </Sheet>
   );

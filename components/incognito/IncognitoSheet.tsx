@@ -2,6 +2,7 @@ import Crown from 'lucide-react-native/icons/crown';
 import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import { PlanWarning } from '@/components/billing/PlanWarning';
+import { PauseOnLapseRow } from '@/components/pause/PauseOnLapseRow';
 import { Button } from '@/components/ui/Button';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
@@ -40,6 +41,7 @@ export function IncognitoSheet({ visible, onClose }: Pick<SheetProps, 'visible' 
             subtitle={t(`incognito.sheet.${point}.body`)}
           />
         ))}
+        <PauseOnLapseRow />
       </ListGroup>
       <Text variant="caption" tone="muted">
         {t('incognito.sheet.lasts')}

@@ -13,8 +13,8 @@ import { Text } from '@/components/ui/Text';
 import { TextButton } from '@/components/ui/TextButton';
 import { space } from '@/constants/theme';
 import { refuse } from '@/domain/errors';
-import { useIncognito } from '@/hooks/incognito/useIncognito';
 import { useDraft } from '@/hooks/lounge/useDraft';
+import { useSignature } from '@/hooks/lounge/useSignature';
 import { useTopic } from '@/hooks/lounge/useTopic';
 import { t } from '@/i18n';
 import { call } from '@/services/api';
@@ -23,7 +23,8 @@ const askForTopic = () =>
   refuse('invalidInput', { field: 'topic', reason: t('lounge.form.noTopic') });
 
 export function NewThread() {
-  const incognito = useIncognito().on;
+  const signature = useSignature();
+  const incognito = signature !== 'named';
   const draft = useDraft('thread', {
     start: { topic: useTopic() },
     send: (thread) => call('lounge.start', { ...thread, topic: thread.topic ?? askForTopic() }),
@@ -47,7 +48,7 @@ export function NewThread() {
       <Banner
         icon={incognito ? VenetianMask : Users}
         tone={incognito ? 'gold' : 'neutral'}
-        message={t(incognito ? 'lounge.form.nameless' : 'lounge.form.named')}
+        message={t(`lounge.form.${signature}`)}
       />
       <View>
         <Text aria-hidden variant="captionStrong">

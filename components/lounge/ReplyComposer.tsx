@@ -4,8 +4,8 @@ import { Banner } from '@/components/ui/Banner';
 import { Icon } from '@/components/ui/Icon';
 import { SendField } from '@/components/ui/SendField';
 import { POST_LIMITS, type PostView } from '@/domain/lounge/post';
-import { useIncognito } from '@/hooks/incognito/useIncognito';
 import { useDraft } from '@/hooks/lounge/useDraft';
+import { useSignature } from '@/hooks/lounge/useSignature';
 import { t } from '@/i18n';
 import { call } from '@/services/api';
 
@@ -15,7 +15,7 @@ interface ReplyComposerProps {
 }
 
 export function ReplyComposer({ thread, onSent }: ReplyComposerProps) {
-  const incognito = useIncognito().on;
+  const incognito = useSignature() !== 'named';
   const draft = useDraft(`reply/${thread.id}`, {
     send: ({ id, body }) => call('lounge.reply', { id, threadId: thread.id, body }),
     onSent: ({ id }) => onSent(id),

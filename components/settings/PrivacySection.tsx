@@ -1,28 +1,22 @@
-import { router } from 'expo-router';
-import Ban from 'lucide-react-native/icons/ban';
-import Flag from 'lucide-react-native/icons/flag';
-import MessageSquareOff from 'lucide-react-native/icons/message-square-off';
+import { HidingRow } from '@/components/hiding/HidingRow';
 import { IncognitoRow } from '@/components/incognito/IncognitoRow';
+import { PauseOnLapseRow } from '@/components/pause/PauseOnLapseRow';
+import { PauseRow } from '@/components/pause/PauseRow';
 import { ListGroup } from '@/components/ui/ListGroup';
-import { ListRow } from '@/components/ui/ListRow';
 import { SectionLabel } from '@/components/ui/SectionLabel';
+import { useIncognito } from '@/hooks/incognito/useIncognito';
 import { t } from '@/i18n';
 
-const PAGES = [
-  { page: 'blocked', icon: Ban, title: t('safety.blocked.title') },
-  { page: 'hidden-words', icon: MessageSquareOff, title: t('safety.words.title') },
-  { page: 'past-matches', icon: Flag, title: t('safety.past.title') },
-];
-
 export function PrivacySection() {
+  const incognito = useIncognito();
   return (
     <>
       <SectionLabel title={t('settings.privacy')} />
       <ListGroup>
+        <PauseRow of="member" />
         <IncognitoRow />
-        {PAGES.map(({ page, ...row }) => (
-          <ListRow key={page} {...row} onPress={() => router.push(`/settings/${page}`)} />
-        ))}
+        {incognito.on && <PauseOnLapseRow />}
+        <HidingRow />
       </ListGroup>
     </>
   );

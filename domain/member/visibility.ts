@@ -33,11 +33,12 @@ export function canSee(
   now: number,
 ): boolean {
   if (!target || relation.blocked) return false;
+  if (viewer.id === target.id) return setting === 'lounge' || setting === 'profile';
+  // A match that hiding ended or prevented would tell the member whose number it is.
+  if (hidesFrom(target, viewer) && relation.match !== 'active') return false;
   if (setting === 'lounge') return true;
-  if (viewer.id === target.id) return setting === 'profile';
   if (relation.match !== 'none') return relation.match === 'active' && setting !== 'deck';
   if (setting === 'chat') return false;
-  if (hidesFrom(target, viewer)) return false;
   if (isIncognito(target, now) && !relation.likesViewer) return false;
   if (setting === 'profile') return !isPaused(target, now) || relation.awaitsViewer;
   if (isPaused(viewer, now) || isPaused(target, now)) return false;

@@ -72,7 +72,9 @@ export const text = {
     send: 'Send reply',
     named: 'VIP members will see your name and photo on this post.',
     nameless: 'You’re incognito. This post will read “Incognito member” for good.',
-    nameReturns: 'You wrote this under your name, which shows again when incognito is off.',
+    paused: 'You’re paused. This post will read “Incognito member” for good.',
+    nameReturns:
+      'You wrote this under your name, which shows again when you’re not incognito or paused.',
     noTopic: 'Choose a topic.',
     noTitle: 'Give your thread a title.',
     noBody: 'Write something first.',

@@ -2,7 +2,9 @@ export const text = {
   member: { title: 'Pause my profile', subtitle: 'Leave Discover and keep your chats' },
   applicant: { title: 'Start paused', subtitle: 'Stay out of Discover until you’re ready' },
   onLapse: { title: 'Pause if VIP ends', subtitle: 'So you’re never seen by surprise' },
-  title: 'You’re taking a pause',
+  label: 'Paused',
+  title: 'Take your time',
+  onceIn: 'If you’re accepted',
   discover:
     'You won’t see new members, and they won’t see you. Your chats and requests carry on as usual.',
   likes: 'Your likes will be here when you come back. Your chats and requests carry on as usual.',

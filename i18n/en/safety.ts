@@ -58,6 +58,16 @@ export const text = {
     none: 'No past matches',
     noneMessage: 'When a match ends, you can still report it here for {{days}} days.',
   },
+  pastRequests: {
+    title: 'Report a past request',
+    intro:
+      'A request can leave your list for many reasons. It’s then sealed for {{days}} days, and a report takes it to the committee.',
+    dates_one: 'Wrote {{date}}\nLast day to report',
+    dates_other: 'Wrote {{date}}\n{{count}} days left to report',
+    evidence: 'We keep a copy of their message with the report.',
+    none: 'No past requests',
+    noneMessage: 'When a request leaves your list, you can still report it here for {{days}} days.',
+  },
   backToSettings: 'Back to Settings',
   words: {
     title: 'Hidden words',

@@ -1,6 +1,7 @@
 export const text = {
   title: 'Settings',
   privacy: 'Privacy',
+  safety: 'Safety',
   app: 'App',
   about: 'About Akoma',
   account: 'Account',

@@ -3,10 +3,12 @@ import { StyleSheet } from 'react-native';
 import { LikesTabs } from '@/components/likes/LikesTabs';
 import { LockedList } from '@/components/likes/LockedList';
 import { MemberList } from '@/components/likes/MemberList';
+import { PausedScreen } from '@/components/pause/PausedScreen';
 import { Header } from '@/components/ui/Header';
 import { Screen } from '@/components/ui/Screen';
 import { space } from '@/constants/theme';
 import { useFreshLikes } from '@/hooks/likes/useLikes';
+import { usePause } from '@/hooks/pause/usePause';
 import { useMe } from '@/hooks/session/useMe';
 import { t } from '@/i18n';
 
@@ -14,6 +16,7 @@ export default function LikesScreen() {
   const list = useLocalSearchParams().list === 'secondChance' ? 'secondChance' : 'likesYou';
   const List = useMe().tier === 'free' ? LockedList : MemberList;
   useFreshLikes();
+  if (usePause().on) return <PausedScreen tab="likes" />;
   return (
     <Screen
       padded={false}

@@ -22,7 +22,10 @@ export const safety: Article = ({ name, email }) => ({
       title: 'When you meet',
       points: [
         ['Choose a public place.', 'Get there and home on your own.'],
-        ['Tell someone you trust.', 'Say who, where and when, and check in afterward.'],
+        [
+          'Tell someone you trust.',
+          '“Share a date”, in a chat’s menu, sends them who, where and when. Check in afterward.',
+        ],
         ['Keep your drink and phone with you.', 'Leave whenever you want to. You owe no reason.'],
         ['Consent is a clear yes.', 'Either of you can take it back at any time.'],
       ],
@@ -36,10 +39,15 @@ export const safety: Article = ({ name, email }) => ({
           `From a profile, request, chat or post. The committee gets their profile, and the post or your last ${EVIDENCE_MESSAGES} messages. Nobody is told who reported them.`,
         ],
         [
-          'Report a past match.',
-          `However a chat ends, you can report it from Settings for ${SEALED_DAYS} days, even if they’ve deleted their account.`,
+          'Report a past match or request.',
+          `However a chat ends or a request leaves your list, you can report it from Settings for ${SEALED_DAYS} days, even if they’ve deleted their account.`,
         ],
         ['Hide words.', 'A request that holds a word on your list is put out of sight.'],
+        [
+          'Hide from people you know.',
+          'Add their numbers in Settings. Unless you match, they won’t see you when they sign in with one.',
+        ],
+        ['Pause.', 'Leave Discover for as long as you like, and keep your chats.'],
       ],
     },
     {
