@@ -6,7 +6,7 @@ import { space } from '@/constants/theme';
 import type { Earlier } from '@/hooks/chat/useThread';
 import { t } from '@/i18n';
 
-/** Stands above the first message. Every state is as tall as the others, so nothing below moves. */
+/** Stands above the first message. */
 export function EarlierMessages({ state, load, name }: Earlier & { name: string }) {
   const note = (text: string) => (
     <Text variant="caption" tone="muted" align="center">

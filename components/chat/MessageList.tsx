@@ -1,6 +1,5 @@
-import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 import { EarlierMessages } from '@/components/chat/EarlierMessages';
 import { dismissOnDrag } from '@/components/chat/keys';
 import { LatestButton } from '@/components/chat/LatestButton';
@@ -13,6 +12,7 @@ import { Text } from '@/components/ui/Text';
 import { space } from '@/constants/theme';
 import type { Message } from '@/domain/chat/records';
 import type { Bubble, Row } from '@/domain/chat/rows';
+import { LIVE_MESSAGES } from '@/domain/chat/thread';
 import type { PhotoRef } from '@/domain/photos';
 import { useAnnouncement } from '@/hooks/chat/useAnnouncement';
 import { useChatScroll } from '@/hooks/chat/useChatScroll';
@@ -31,12 +31,10 @@ interface MessageListProps {
   now: number;
 }
 
-const FROM_THE_BOTTOM = { startRenderingFromBottom: true };
-const TYPING: Row = { kind: 'typing', id: 'typing', seq: 0 };
-
+/** Inverted, which FlashList cannot be, so that neither earlier messages nor the keyboard move it. */
 export function MessageList(props: MessageListProps) {
   const { matchId, name, rows, received, earlier, typing, now } = props;
-  const data = useMemo(() => (typing ? [...rows, TYPING] : rows), [rows, typing]);
+  const data = useMemo(() => [...rows].reverse(), [rows]);
   const { list, listProps, following, seenSeq, toLatest } = useChatScroll(rows, earlier);
   const [chosen, setChosen] = useState<Bubble | null>(null);
   const [viewed, setViewed] = useState<PhotoRef | null>(null);
@@ -45,7 +43,6 @@ export function MessageList(props: MessageListProps) {
   useAnnouncement(name, received.at(-1));
 
   function draw(row: Row) {
-    if (row.kind === 'typing') return <TypingBubble name={name} />;
     if (row.kind === 'bubble') {
       return (
         <MessageBubble row={row} name={name} now={now} onChoose={setChosen} onView={setViewed} />
@@ -60,16 +57,18 @@ export function MessageList(props: MessageListProps) {
 
   return (
     <View role="region" aria-label={t('chat.messages', { name })} style={styles.fill}>
-      <FlashList
+      <FlatList
+        inverted
         {...listProps}
         {...dismissOnDrag}
         ref={list}
         data={data}
         keyExtractor={({ id }) => id}
-        getItemType={({ kind }) => kind}
+        initialNumToRender={LIVE_MESSAGES}
+        windowSize={7}
         renderItem={({ item }) => draw(item)}
-        ListHeaderComponent={<EarlierMessages {...earlier} name={name} />}
-        maintainVisibleContentPosition={FROM_THE_BOTTOM}
+        ListHeaderComponent={typing ? <TypingBubble name={name} /> : null}
+        ListFooterComponent={<EarlierMessages {...earlier} name={name} />}
       />
       {!following && <LatestButton count={received.length - seen.length} onPress={toLatest} />}
       {chosen && <MessageMenu bubble={chosen} now={now} onClose={() => setChosen(null)} />}

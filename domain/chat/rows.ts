@@ -21,7 +21,6 @@ export interface Bubble extends Pick<Outgoing, 'id' | 'text' | 'quote' | 'photo'
 /** `seq` is that of the latest message at or above the row. */
 export type Row = { id: string; seq: number } & (
   | { kind: 'day'; at: number }
-  | { kind: 'typing' }
   | ({ kind: 'bubble'; startsGroup: boolean; endsGroup: boolean } & Bubble)
 );
 

@@ -1,62 +1,59 @@
-import type { FlashListProps, FlashListRef } from '@shopify/flash-list';
-import { useEffect, useRef, useState } from 'react';
-import { useWindowDimensions } from 'react-native';
+import { useCallback, useEffect, useRef, useState } from 'react';
+import type { FlatList, FlatListProps, ViewToken } from 'react-native';
 import type { Row } from '@/domain/chat/rows';
-import { useReducedMotion } from '@/hooks/ui/useReducedMotion';
 import { useOutbox } from '@/store/outbox';
 import type { Earlier } from './useThread';
 
-const NEAR_END = 80;
+const NEAR_LATEST = 60;
 const SCREENS_LOADED_AHEAD = 2;
-/** Until it first scrolls, the list draws outward from its last row. This reaches a short chat's first. */
-const SCREENS_DRAWN_AHEAD = 1.25;
+const A_GLANCE = { minimumViewTime: 250, viewAreaCoveragePercentThreshold: 30 };
+const HOLD_STILL = { minIndexForVisible: 0 };
 
 /**
- * Keeps the latest message in view until the reader scrolls away from it, loads earlier ones ahead
- * of them, and knows the latest one that has been on screen.
+ * For an inverted list. Keeps the latest message in view until the reader scrolls away from it,
+ * loads earlier ones ahead of them, and knows the latest one that has been on screen.
  */
 export function useChatScroll(rows: Row[], earlier: Earlier) {
-  const list = useRef<FlashListRef<Row>>(null);
-  const last = useRef({ offset: 0, gap: Infinity });
+  const list = useRef<FlatList<Row>>(null);
+  const offset = useRef(0);
   const [following, setFollowing] = useState(true);
   const [seenSeq, setSeenSeq] = useState(0);
-  const still = useReducedMotion();
   const latestSeq = rows.at(-1)?.seq ?? 0;
   if (following && latestSeq > seenSeq) setSeenSeq(latestSeq);
 
-  const keepUp = (animated: boolean) => {
-    if (following) list.current?.getNativeScrollRef()?.scrollToEnd({ animated });
-  };
-
+  const toLatest = useCallback(
+    () => list.current?.scrollToOffset({ offset: 0, animated: false }),
+    [],
+  );
   useEffect(() => {
-    if (following) list.current?.getNativeScrollRef()?.scrollToEnd({ animated: false });
-  }, [following]);
+    if (offset.current <= NEAR_LATEST) toLatest();
+  }, [latestSeq, toLatest]);
   useEffect(
     () =>
       useOutbox.subscribe((now, before) => {
-        if (now.items.length > before.items.length) setFollowing(true);
+        if (now.items.length > before.items.length) toLatest();
       }),
-    [],
+    [toLatest],
   );
 
   const listProps = {
-    drawDistance: SCREENS_DRAWN_AHEAD * useWindowDimensions().height,
+    maintainVisibleContentPosition: following ? undefined : HOLD_STILL,
     scrollEventThrottle: 16,
-    onLayout: () => keepUp(false),
-    onContentSizeChange: () => keepUp(!still && last.current.gap < NEAR_END),
     onScroll({ nativeEvent: { contentOffset, contentSize, layoutMeasurement } }) {
-      const offset = contentOffset.y;
-      const gap = contentSize.height - layoutMeasurement.height - offset;
-      const wentBack = offset < last.current.offset && gap > Math.max(NEAR_END, last.current.gap);
-      last.current = { offset, gap };
-      if (wentBack || gap < 1) setFollowing(!wentBack);
-
-      const lowest = !following && rows[list.current?.computeVisibleIndices().endIndex ?? 0];
-      if (lowest && lowest.seq > seenSeq) setSeenSeq(lowest.seq);
-      const isNearStart = offset < SCREENS_LOADED_AHEAD * layoutMeasurement.height;
-      if (wentBack && isNearStart && earlier.state === 'more') earlier.load();
+      offset.current = contentOffset.y;
+      const isAway = contentOffset.y > NEAR_LATEST;
+      setFollowing(!isAway);
+      const screensAbove = (contentSize.height - contentOffset.y) / layoutMeasurement.height - 1;
+      if (isAway && screensAbove < SCREENS_LOADED_AHEAD && earlier.state === 'more') earlier.load();
     },
-  } satisfies Partial<FlashListProps<Row>>;
+    onViewableItemsChanged: useCallback(
+      ({ viewableItems }: { viewableItems: ViewToken<Row>[] }) => {
+        setSeenSeq((seq) => Math.max(seq, ...viewableItems.map(({ item }) => item.seq)));
+      },
+      [],
+    ),
+    viewabilityConfig: A_GLANCE,
+  } satisfies Partial<FlatListProps<Row>>;
 
-  return { list, listProps, following, seenSeq, toLatest: () => setFollowing(true) };
+  return { list, listProps, following, seenSeq, toLatest };
 }

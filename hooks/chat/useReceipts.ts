@@ -3,7 +3,11 @@ import { focusManager, useMutation } from '@tanstack/react-query';
 import { useEffect, useSyncExternalStore } from 'react';
 import type { Message } from '@/domain/chat/records';
 import { isTransient } from '@/domain/errors';
+import { SECOND } from '@/domain/time';
 import { call } from '@/services/api';
+
+/** A burst of messages shares one call. */
+const BETWEEN_REPORTS = SECOND;
 
 /** Tells the server how far the member has read, while the chat is in front of them. */
 export function useReceipts(matchId: string, onScreen: Message | undefined): void {
@@ -12,6 +16,7 @@ export function useReceipts(matchId: string, onScreen: Message | undefined): voi
   const {
     mutate,
     isPending,
+    submittedAt,
     variables: reported = 0,
   } = useMutation({
     mutationFn: (upTo: number) => call('chat.read', { matchId, upTo }),
@@ -21,6 +26,9 @@ export function useReceipts(matchId: string, onScreen: Message | undefined): voi
   const upTo = onScreen?.readAt === null ? onScreen.seq : 0;
 
   useEffect(() => {
-    if (isInFront && !isPending && upTo > reported) mutate(upTo);
-  }, [isInFront, isPending, upTo, reported, mutate]);
+    if (!isInFront || isPending || upTo <= reported) return;
+    const rest = Math.min(BETWEEN_REPORTS, submittedAt + BETWEEN_REPORTS - Date.now());
+    const timer = setTimeout(() => mutate(upTo), Math.max(0, rest));
+    return () => clearTimeout(timer);
+  }, [isInFront, isPending, upTo, reported, submittedAt, mutate]);
 }
