@@ -6,6 +6,7 @@ import { CommitteeNote } from '@/components/status/CommitteeNote';
 import { ConsoleLink } from '@/components/status/ConsoleLink';
 import { StatusPortrait } from '@/components/status/StatusPortrait';
 import { StatusTimeline } from '@/components/status/StatusTimeline';
+import { StrengthMeter } from '@/components/strength/StrengthMeter';
 import { Button } from '@/components/ui/Button';
 import { Header } from '@/components/ui/Header';
 import { ListGroup } from '@/components/ui/ListGroup';
@@ -39,6 +40,7 @@ export default function Status() {
       <StatusPortrait status={status} />
       <CommitteeNote />
       <StatusTimeline />
+      <StrengthMeter />
       <ListGroup>
         <EnableNotificationsRow />
       </ListGroup>

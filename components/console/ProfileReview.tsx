@@ -1,6 +1,8 @@
 import { StyleSheet } from 'react-native';
 import { PhotoGrid } from '@/components/console/PhotoGrid';
 import { Tiles } from '@/components/console/Tiles';
+import { IntentionsCard } from '@/components/intentions/IntentionsCard';
+import { InterestsCard } from '@/components/intentions/InterestsCard';
 import { Card } from '@/components/ui/Card';
 import { PromptCard } from '@/components/ui/PromptCard';
 import { Text } from '@/components/ui/Text';
@@ -10,7 +12,7 @@ import type { ProfileContent } from '@/domain/profile/profile';
 import { t } from '@/i18n';
 
 interface ProfileReviewProps {
-  content: Pick<ProfileContent, 'firstName' | 'about' | 'prompts'>;
+  content: Pick<ProfileContent, 'firstName' | 'about' | 'prompts' | 'intentions'>;
   photos: PhotoRef[];
   newKeys?: string[];
 }
@@ -36,6 +38,8 @@ export function ProfileReview({ content, photos, newKeys }: ProfileReviewProps) 
           />
         ))}
       </Tiles>
+      <IntentionsCard intentions={content.intentions} />
+      <InterestsCard interests={content.intentions.interests} />
     </>
   );
 }

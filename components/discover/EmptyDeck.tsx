@@ -1,7 +1,7 @@
 import Compass from 'lucide-react-native/icons/compass';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { TextButton } from '@/components/ui/TextButton';
-import { widened } from '@/domain/discover/filters';
+import { isSelective, widened } from '@/domain/discover/filters';
 import { ageLabel, useBrowsing } from '@/hooks/discover/useBrowsing';
 import { useDistance } from '@/hooks/member/useDistance';
 import { useChange } from '@/hooks/server/useChange';
@@ -16,10 +16,11 @@ interface EmptyDeckProps {
 export function EmptyDeck({ looking, onLookAgain, onEditFilters }: EmptyDeckProps) {
   const distance = useDistance();
   const save = useChange('discover.saveFilters');
-  const wider = widened(useBrowsing().filters);
+  const { filters } = useBrowsing();
+  const wider = widened(filters);
   const nextStep = wider
     ? {
-        message: t('discover.empty.narrow', {
+        message: t(isSelective(filters) ? 'intentions.filters.widen' : 'discover.empty.narrow', {
           low: wider.ageMin,
           high: ageLabel(wider.ageMax),
           distance: distance(wider.maxKm),

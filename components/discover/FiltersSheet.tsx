@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { CityRows } from '@/components/discover/CityRows';
+import { IntentionFilters } from '@/components/intentions/IntentionFilters';
 import { CityPicker } from '@/components/places/CityPicker';
 import { Button } from '@/components/ui/Button';
 import { RangeSlider } from '@/components/ui/RangeSlider';
@@ -24,6 +25,7 @@ export function FiltersSheet({ visible, setVisible }: FiltersSheetProps) {
   const [changes, setChanges] = useState<Partial<Filters>>({});
   const [pickingCity, setPickingCity] = useState(false);
   const filters = { ...useBrowsing().filters, ...changes };
+  const change = (more: Partial<Filters>) => setChanges((made) => ({ ...made, ...more }));
 
   const close = () => {
     setVisible(false);
@@ -60,7 +62,7 @@ export function FiltersSheet({ visible, setVisible }: FiltersSheetProps) {
           {...AGE_RANGE}
           format={ageLabel}
           value={[filters.ageMin, filters.ageMax]}
-          onChange={([ageMin, ageMax]) => setChanges((made) => ({ ...made, ageMin, ageMax }))}
+          onChange={([ageMin, ageMax]) => change({ ageMin, ageMax })}
         />
         <Slider
           label={t('discover.filters.distance')}
@@ -68,7 +70,7 @@ export function FiltersSheet({ visible, setVisible }: FiltersSheetProps) {
           step={KM_RANGE.min}
           format={distance}
           value={filters.maxKm}
-          onChange={(maxKm) => setChanges((made) => ({ ...made, maxKm }))}
+          onChange={(maxKm) => change({ maxKm })}
         />
         <CityRows
           locked={locked}
@@ -76,6 +78,7 @@ export function FiltersSheet({ visible, setVisible }: FiltersSheetProps) {
           onPickCity={pickCity}
           onGoHome={() => visit.mutate({ cityId: null })}
         />
+        <IntentionFilters filters={filters} onChange={change} />
       </Sheet>
       <CityPicker
         visible={pickingCity}

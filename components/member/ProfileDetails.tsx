@@ -4,6 +4,9 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import User from 'lucide-react-native/icons/user-round';
 import { Fragment, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { IntentionsCard } from '@/components/intentions/IntentionsCard';
+import { InterestsCard } from '@/components/intentions/InterestsCard';
+import { Reasons } from '@/components/intentions/Reasons';
 import { Photo } from '@/components/media/Photo';
 import { Fact } from '@/components/member/Fact';
 import { Card as Panel } from '@/components/ui/Card';
@@ -33,6 +36,7 @@ export function ProfileDetails({ card, promptAction }: ProfileDetailsProps) {
   return (
     <View style={styles.column}>
       <NumberedPhoto card={card} index={0} />
+      <Reasons card={card} />
       <Panel style={styles.column}>
         <Fact icon={Briefcase} text={card.job} />
         <Fact icon={GraduationCap} text={card.education} />
@@ -45,6 +49,8 @@ export function ProfileDetails({ card, promptAction }: ProfileDetailsProps) {
         </Text>
         <Text>{card.about}</Text>
       </Panel>
+      <IntentionsCard intentions={card.intentions} />
+      <InterestsCard interests={card.intentions.interests} shared={card.shared?.interests} />
       {rows.map((prompt, index) => (
         <Fragment key={index}>
           {prompt && (

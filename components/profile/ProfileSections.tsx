@@ -1,6 +1,8 @@
+import { OwnIntentions } from '@/components/intentions/OwnIntentions';
 import { PhotoCell, PhotoGrid } from '@/components/photos/PhotoGrid';
 import { PhotoTile } from '@/components/photos/PhotoTile';
 import { DetailRows } from '@/components/profile/DetailRows';
+import { EditableLabel } from '@/components/profile/EditableLabel';
 import { Card } from '@/components/ui/Card';
 import { PromptCard } from '@/components/ui/PromptCard';
 import { SectionLabel } from '@/components/ui/SectionLabel';
@@ -16,11 +18,9 @@ export interface ProfileSectionsProps {
 
 /** All of a person's own answers, each with its way to be edited. */
 export function ProfileSections({ answers, onEdit }: ProfileSectionsProps) {
-  const heading = (step: Step) => {
-    const title = t(`application.steps.${step}.label`);
-    const edit = { label: t('common.edit'), 'aria-label': t('profile.editSection', { title }) };
-    return <SectionLabel title={title} action={{ ...edit, onPress: () => onEdit(step) }} />;
-  };
+  const heading = (step: Step) => (
+    <EditableLabel title={t(`application.steps.${step}.label`)} onEdit={() => onEdit(step)} />
+  );
   return (
     <>
       {heading('photos')}
@@ -39,6 +39,7 @@ export function ProfileSections({ answers, onEdit }: ProfileSectionsProps) {
       {answers.prompts.map(({ q, a }) => (
         <PromptCard key={q} question={t(`member.prompts.${q}`)} answer={a} />
       ))}
+      <OwnIntentions />
       <SectionLabel title={t('profile.details')} />
       <DetailRows answers={answers} onEdit={onEdit} />
     </>

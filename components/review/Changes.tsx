@@ -1,10 +1,12 @@
 import { StyleSheet, View } from 'react-native';
 import { dateOf, dotted, identityOf } from '@/components/console/wording';
+import { answersIn, interestName } from '@/components/intentions/wording';
 import { Text } from '@/components/ui/Text';
 import { unique } from '@/domain/lists';
 import type { ProfileContent } from '@/domain/profile/profile';
 import { photoChanges } from '@/domain/review/changes';
 import { t } from '@/i18n';
+import { useAppearance } from '@/store/appearance';
 
 interface Versions {
   before: ProfileContent;
@@ -20,6 +22,13 @@ const wordsByLabel = (content: ProfileContent): Partial<Record<string, string>> 
   [t('review.fields.education')]: content.education,
   [t('member.about')]: content.about,
   ...Object.fromEntries(content.prompts.map(({ q, a }) => [t(`member.prompts.${q}`), a])),
+  ...Object.fromEntries(
+    answersIn(useAppearance.getState().unit, content.intentions).map(({ label, text }) => [
+      label,
+      text,
+    ]),
+  ),
+  [t('intentions.interests.title')]: dotted(...content.intentions.interests.map(interestName)),
 });
 
 function differences({ before, after }: Versions) {

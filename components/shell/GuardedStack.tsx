@@ -35,6 +35,10 @@ export function GuardedStack() {
         <Stack.Protected guard={may('signedIn') && !closed}>
           <Stack.Screen name="settings" />
         </Stack.Protected>
+        <Stack.Protected guard={may('signedIn') && !closed && me?.user.status !== 'draft'}>
+          <Stack.Screen name="intentions" />
+          <Stack.Screen name="interests" />
+        </Stack.Protected>
         <Stack.Protected guard={may('signedIn')}>
           <Stack.Screen name="export" />
         </Stack.Protected>

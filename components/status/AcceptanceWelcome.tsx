@@ -11,8 +11,7 @@ import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { motion, space } from '@/constants/theme';
 import type { Card } from '@/domain/member/card';
-import { useChange } from '@/hooks/server/useChange';
-import { useMe } from '@/hooks/session/useMe';
+import { useIntro } from '@/hooks/session/useIntro';
 import { useMyCard } from '@/hooks/session/useMyProfile';
 import { useEased } from '@/hooks/ui/useEased';
 import { useOverlayId } from '@/hooks/ui/useOverlays';
@@ -21,12 +20,9 @@ import { haptics } from '@/services/haptics';
 
 /** Greets a new member once, over whatever screen mounts it. */
 export function AcceptanceWelcome() {
-  const { user } = useMe();
   const card = useMyCard();
-  // If the server does not hear of it, the welcome simply plays again next time.
-  const finish = useChange('members.finishIntro', { onError: () => undefined });
-  if (!card || !finish.isIdle || user.seenIntros.includes('welcome')) return null;
-  return <Doorway card={card} onEnter={() => finish.mutate({ intro: 'welcome' })} />;
+  const { isDue, finish } = useIntro('welcome');
+  return card && isDue ? <Doorway card={card} onEnter={finish} /> : null;
 }
 
 function Doorway({ card, onEnter }: { card: Card; onEnter: () => void }) {

@@ -9,15 +9,16 @@ interface ChipProps extends Omit<TouchableProps, 'children' | 'style'> {
   label: string;
   icon?: LucideIcon;
   tone?: Tint;
+  large?: boolean;
   /** Makes the chip a radio button, or whatever `role` says. Without it, it is a button. */
   selected?: boolean;
 }
 
-export function Chip({ label, icon, tone = 'neutral', selected, ...props }: ChipProps) {
+export function Chip({ label, icon, tone = 'neutral', large, selected, ...props }: ChipProps) {
   const role = selected === undefined ? 'button' : 'radio';
   return (
     <Touchable role={role} aria-checked={selected} {...props} style={styles.target}>
-      <Pill label={label} icon={icon} tone={selected ? 'primary' : tone} />
+      <Pill label={label} icon={icon} large={large} tone={selected ? 'primary' : tone} />
     </Touchable>
   );
 }

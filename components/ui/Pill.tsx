@@ -9,17 +9,18 @@ interface PillProps {
   label: string;
   icon?: LucideIcon;
   tone?: Tint;
+  large?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
-export function Pill({ label, icon, tone = 'accent', style }: PillProps) {
+export function Pill({ label, icon, tone = 'accent', large, style }: PillProps) {
   const { fill, ink } = useTint(tone);
   return (
     <View style={[styles.slot, style]}>
-      <View style={[styles.pill, { backgroundColor: fill }]}>
+      <View style={[styles.pill, large && styles.large, { backgroundColor: fill }]}>
         {icon && <Icon icon={icon} size={14} color={ink} />}
         <Text
-          variant="smallStrong"
+          variant={large ? 'captionStrong' : 'smallStrong'}
           maxFontSizeMultiplier={1.5}
           style={[styles.label, { color: ink }]}
         >
@@ -43,5 +44,6 @@ const styles = StyleSheet.create({
     paddingVertical: space.xs,
     borderRadius: radius.lg,
   },
+  large: { minHeight: 36, paddingHorizontal: 14 },
   label: { flexShrink: 1 },
 });

@@ -6,6 +6,7 @@ import { dispatch } from '@/functions/router';
 
 import { act, serverAt } from './acting';
 import { PEOPLE, phoneOf, type Name } from './cast';
+import { INTENTIONS } from './people/intentions';
 import { HOMES, type DemoPerson } from './people/person';
 import { picturesOf, uploadPortrait } from './portraits';
 
@@ -52,5 +53,7 @@ export async function fillInApplication(name: keyof typeof PEOPLE, ago: number) 
   });
 }
 
-export const submit = (name: Name, profile: ProfileForm, ago: number) =>
-  act(name, 'application.submit', { profile, acceptsTerms: true }, ago);
+export async function submit(name: Name, profile: ProfileForm, ago: number) {
+  await act(name, 'application.submit', { profile, acceptsTerms: true }, ago);
+  await act(name, 'intentions.save', INTENTIONS[name] ?? {}, ago);
+}

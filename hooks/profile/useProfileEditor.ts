@@ -1,4 +1,3 @@
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { router } from 'expo-router';
 import { useEffect, useState } from 'react';
 import { confirm } from '@/components/ui/confirm';
@@ -11,6 +10,7 @@ import type { Profile } from '@/domain/profile/profile';
 import { useStepForm } from '@/hooks/application/useStepForm';
 import { useChange } from '@/hooks/server/useChange';
 import { t } from '@/i18n';
+import { useLeaveGuard } from './useLeaveGuard';
 
 const confirmMove = ({ home }: Answers) =>
   confirm({
@@ -19,16 +19,7 @@ const confirmMove = ({ home }: Answers) =>
     confirmLabel: t('profile.move.confirm'),
   });
 
-const confirmDiscard = () =>
-  confirm({
-    title: t('profile.discard.title'),
-    confirmLabel: t('profile.discard.confirm'),
-    cancelLabel: t('profile.discard.cancel'),
-    destructive: true,
-  });
-
 export function useProfileEditor(step: Step, profile: Profile) {
-  const navigation = useNavigation();
   const [edits, setEdits] = useState<Partial<Answers>>({});
   const stored = answersOf(asProposed(profile));
   const answers = { ...stored, ...edits };
@@ -48,9 +39,7 @@ export function useProfileEditor(step: Step, profile: Profile) {
   });
 
   const isEdited = JSON.stringify(answers) !== JSON.stringify(stored);
-  usePreventRemove((isEdited || form.photos.pending.length > 0) && !isSuccess, async ({ data }) => {
-    if (await confirmDiscard()) navigation.dispatch(data.action);
-  });
+  useLeaveGuard((isEdited || form.photos.pending.length > 0) && !isSuccess);
   // Leaves only once a render has lifted the guard.
   useEffect(() => {
     if (isSuccess) router.dismissTo('/profile');

@@ -1,8 +1,7 @@
 export const text = {
   title: 'Intentions',
   intro: 'Answer what you like, and leave the rest blank. Your answers show on your profile.',
-  invite: 'Say what you’re looking for',
-  inviteHint: 'Children, faith, roots and height too, if you like',
+  add: 'Add your intentions',
   clear: 'Clear',
   clearAnswer: 'Clear “{{title}}”',
   labels: {
@@ -52,12 +51,12 @@ export const text = {
   rootsHint: 'Roots never affect who you see, or who sees you.',
   height: {
     add: 'Add my height',
+    label: 'My height',
     km: '{{cm}} cm',
     miles: '{{feet}} ft {{inches}} in',
     switchFrom: { km: 'Use feet and miles', miles: 'Use centimeters and kilometers' },
   },
   shared: {
-    title: 'What you share',
     goal: {
       marriage: 'You both want marriage',
       lifePartner: 'You both want a life partner',
@@ -78,15 +77,17 @@ export const text = {
     interest: 'In common: {{name}}',
   },
   filters: {
-    hint: 'Choose any that suit you. Members who left it blank won’t show.',
+    any: 'Anyone',
+    only: 'Only those who say so',
+    widen:
+      'You’ve met everyone who fits your filters. Try ages {{low}} to {{high}}, within {{distance}}, with your other filters off.',
     verified: 'Verified only',
     verifiedHint: 'A person has checked their selfie',
   },
   interests: {
     title: 'Interests',
     intro: 'Choose up to {{max}}. We’ll point out the ones you share with someone.',
-    invite: 'Choose your interests',
-    inviteHint: 'They give people a way to start talking',
+    add: 'Add your interests',
     chosen: '{{count}} of {{max}}',
     tooMany: 'You can choose {{max}} interests. Take one off to add another.',
     groups: {
@@ -155,6 +156,51 @@ export const text = {
     business: 'Entrepreneurship',
     investing: 'Investing',
     languages: 'Languages',
+  },
+  strength: {
+    applicant: {
+      title: 'Strengthen your application',
+      complete: 'Your application is complete',
+      note: 'All of this is optional. It helps the committee know you, and never changes your place in line.',
+    },
+    member: {
+      title: 'Strengthen your profile',
+      complete: 'Your profile is complete',
+      note: 'All of this is optional. It gives the right people more to go on.',
+    },
+    percent: '{{percent}}%',
+    seeAll: 'See all steps',
+    done: 'Done',
+    steps: {
+      intentions: { title: 'Say what you’re looking for', hint: 'Marriage, or friendship first' },
+      interests: { title: 'Choose your interests', hint: 'Pick at least {{interests}}' },
+      selfie: { title: 'Take a selfie check', hint: 'It earns the Verified badge' },
+      photos: { title: 'Add more photos', hint: '{{photos}} or more show the life you lead' },
+      about: { title: 'Say more about yourself', hint: 'Aim for {{about}} characters or more' },
+    },
+  },
+  tour: {
+    title: 'How Discover works',
+    position: '{{number}} of {{total}}',
+    next: 'Next',
+    skip: 'Skip',
+    finish: 'Start discovering',
+    choose: {
+      title: 'One person at a time',
+      message:
+        'Swipe right to like and left to pass, or use the buttons. Tap a photo for the next one, and the arrow for the whole profile.',
+    },
+    share: {
+      title: 'See what you share',
+      message:
+        'Members who want what you want come sooner, and the card says why. Filters narrow it down.',
+    },
+    write: {
+      title: 'Say the first word',
+      message:
+        'When you like each other, it’s a match. If you’d rather not wait, the star sends a direct message.',
+      example: 'Which record goes on first?',
+    },
   },
 };
 

@@ -38,7 +38,7 @@ export const text = {
     detail: { title: 'Detail', text: 'Words that only this person could have written.' },
     photos: { title: 'Clear photos', text: 'The same face, in focus and easy to see.' },
     values: { title: 'Our values', text: 'Kindness, respect, integrity and growth.' },
-    never: 'We never judge skin tone, features, body or income.',
+    never: 'We never judge skin tone, features, body, roots, faith or income.',
   },
   skip: 'Skip',
   verdicts: { accepted: 'Accept', changes_requested: 'Request changes', rejected: 'Reject' },

@@ -197,6 +197,7 @@ test('Status follows the committee live, from a note to the welcome', async ({
   await people.decide(applicant, 'accepted');
   await expectHeading(page, 'Welcome to Akoma, Imani');
   await button(page, 'Meet the members').click();
+  await button(page, 'Skip').click();
   await expectHeading(page, 'Discover');
   await expect.poll(async () => (await applicant.read()).user.seenIntros).toContain('welcome');
   await expect.poll(async () => (await pushesTo(applicant)).length).toBe(2);

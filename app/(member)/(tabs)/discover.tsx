@@ -3,6 +3,7 @@ import { Deck } from '@/components/discover/Deck';
 import { DiscoverHeader } from '@/components/discover/DiscoverHeader';
 import { FiltersSheet } from '@/components/discover/FiltersSheet';
 import { AcceptanceWelcome } from '@/components/status/AcceptanceWelcome';
+import { Tour } from '@/components/tour/Tour';
 import { Screen } from '@/components/ui/Screen';
 
 export default function DiscoverScreen() {
@@ -13,6 +14,7 @@ export default function DiscoverScreen() {
       <Deck onEditFilters={editFilters} />
       <FiltersSheet visible={filtering} setVisible={setFiltering} />
       <AcceptanceWelcome />
+      <Tour />
     </Screen>
   );
 }

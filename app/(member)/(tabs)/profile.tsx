@@ -4,6 +4,7 @@ import { ProfileSummary, SUMMARY_AVATAR } from '@/components/profile/ProfileSumm
 import { Refusals } from '@/components/profile/Refusals';
 import { SettingsButton } from '@/components/profile/SettingsButton';
 import { ConsoleLink } from '@/components/status/ConsoleLink';
+import { StrengthMeter } from '@/components/strength/StrengthMeter';
 import { Header } from '@/components/ui/Header';
 import { QueryState } from '@/components/ui/QueryState';
 import { Screen } from '@/components/ui/Screen';
@@ -34,6 +35,7 @@ export default function ProfileTab() {
             <>
               <ProfileSummary />
               <Refusals profile={profile} />
+              <StrengthMeter />
               <ConsoleLink />
               <ProfileSections
                 answers={answersOf(asProposed(profile))}

@@ -20,6 +20,10 @@ export const privacy: Article = ({ name, email }) => ({
           'Your first name, birthdate, gender, who you’re interested in, work, education, answers and photos. A photo’s location tags are removed before it leaves your device.',
         ],
         [
+          'What you choose to add.',
+          'What you’re looking for, children, faith, roots, height and interests. Each is optional, shows on your profile and can be cleared. We never guess at them, and roots and height never affect who is shown.',
+        ],
+        [
           'Roughly where you live.',
           'A city you choose, or your device’s position when you ask us to use it, rounded to about a kilometer. We also keep your time zone. We never follow you in the background.',
         ],

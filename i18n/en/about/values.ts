@@ -33,7 +33,7 @@ export const values: Article = () => ({
       points: [
         [
           'A person reads every application.',
-          'The committee looks for detail, clear photos and these four values. It never judges skin tone, features, body or income.',
+          'The committee looks for detail, clear photos and these four values. It never judges skin tone, features, body, roots, faith or income.',
         ],
         ['We never ask your race.', 'Nothing in Akoma guesses it or scores it.'],
         [
