@@ -27,8 +27,9 @@ export function ListDetail<Item extends { id: string }>(props: ListDetailProps<I
   const wide = useIsWide();
   const { selected } = list.selection;
   const detail = selected && <Fragment key={selected.id}>{children(selected)}</Fragment>;
+  const isBare = !above && list.pages.query.data?.items.length === 0;
 
-  if (!wide) {
+  if (!wide || isBare) {
     return (
       detail ?? (
         <ConsolePage title={title} subtitle={subtitle} actions={actions}>

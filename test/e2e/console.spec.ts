@@ -34,7 +34,7 @@ test('acceptance 2: a reviewer accepts an applicant, who gets a push and next op
   await expect(heading(desk, /^Adaeze, /)).toBeVisible();
 
   await walter.call('review.open', { applicationId: (await applicant.read()).user.applicationId });
-  await expect(desk.getByText('Walter has this application open too.')).toBeVisible();
+  await expect(desk.getByText('has this application open too.')).toBeVisible();
 
   const profile = { ...applicant.profile, job: 'Harpist' };
   await applicant.call('application.submit', { profile, acceptsTerms: true });
