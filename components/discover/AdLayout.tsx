@@ -3,14 +3,22 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Photo } from '@/components/media/Photo';
 import { Arch } from '@/components/ui/Arch';
 import { Button, type ButtonProps } from '@/components/ui/Button';
+import { Chip } from '@/components/ui/Chip';
 import { Icon } from '@/components/ui/Icon';
 import { Pill } from '@/components/ui/Pill';
 import { Text } from '@/components/ui/Text';
 import { ThemeScope } from '@/components/ui/ThemeScope';
 import { radius, space, themes } from '@/constants/theme';
 import type { PhotoRef } from '@/domain/photos';
+import { t } from '@/i18n';
 
-interface AdLayoutProps {
+/** What the deck adds to an ad. A preview has neither. */
+export interface AdInDeck {
+  inert?: boolean;
+  onRemoveAds?: () => void;
+}
+
+interface AdLayoutProps extends AdInDeck {
   /** Says that this is an ad, and whose. */
   label: string;
   photo?: PhotoRef | null;
@@ -19,16 +27,17 @@ interface AdLayoutProps {
   headline: string;
   body: string;
   action: ButtonProps;
-  inert?: boolean;
 }
 
 const ROOMY_FROM = 740;
 
 /** An ad is plum in both themes, so that it is never taken for a member. It fills its parent. */
-export function AdLayout({ label, photo, icon, headline, body, action, inert }: AdLayoutProps) {
+export function AdLayout(props: AdLayoutProps) {
+  const { label, photo, icon, headline, body, action, inert, onRemoveAds } = props;
   const { height, fontScale } = useWindowDimensions();
   const roomy = height / fontScale >= ROOMY_FROM;
   const archWidth = roomy ? 132 : 56;
+  const unpressable = inert && ({ onPress: undefined, tabIndex: -1 } as const);
 
   return (
     <ThemeScope name="plum">
@@ -42,7 +51,12 @@ export function AdLayout({ label, photo, icon, headline, body, action, inert }: 
             </Arch>
           )}
         </View>
-        <Pill label={label} tone={photo ? 'onPhoto' : 'gold'} style={styles.label} />
+        <View style={styles.top}>
+          <Pill label={label} tone="gold" style={styles.label} />
+          {onRemoveAds && (
+            <Chip label={t('discover.ad.remove')} onPress={onRemoveAds} {...unpressable} />
+          )}
+        </View>
         <View style={[styles.words, roomy && styles.roomy]}>
           <Text
             role="heading"
@@ -63,7 +77,7 @@ export function AdLayout({ label, photo, icon, headline, body, action, inert }: 
           </Text>
           <Button
             {...action}
-            {...(inert && { onPress: undefined, tabIndex: -1 })}
+            {...unpressable}
             size={roomy ? 'regular' : 'small'}
             style={roomy && styles.action}
           />
@@ -86,7 +100,16 @@ const styles = StyleSheet.create({
   },
   picture: { flex: 1, alignItems: 'center', justifyContent: 'center', overflow: 'hidden' },
   belowLabel: { marginTop: space.xxxl },
-  label: { position: 'absolute', top: space.md, left: space.md, right: space.md },
+  top: {
+    position: 'absolute',
+    top: space.xs,
+    left: space.md,
+    right: space.md,
+    flexDirection: 'row',
+    alignItems: 'flex-start',
+    gap: space.sm,
+  },
+  label: { flex: 1, marginTop: space.sm },
   words: { gap: space.sm, padding: space.md },
   roomy: { padding: space.xl },
   action: { marginTop: space.md },

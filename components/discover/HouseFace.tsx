@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import Crown from 'lucide-react-native/icons/crown';
 import Heart from 'lucide-react-native/icons/heart';
 import Sprout from 'lucide-react-native/icons/sprout';
-import { AdLayout } from '@/components/discover/AdLayout';
+import { AdLayout, type AdInDeck } from '@/components/discover/AdLayout';
 import { openPaywall } from '@/hooks/billing/openPaywall';
 import { t } from '@/i18n';
 
@@ -12,7 +12,7 @@ const HOUSE_ADS = [
   { name: 'vip', icon: Crown, onPress: () => openPaywall('lounge') },
 ] as const;
 
-export function HouseFace({ number, inert }: { number: number; inert: boolean }) {
+export function HouseFace({ number, ...inDeck }: AdInDeck & { number: number }) {
   const { name, icon, onPress } = HOUSE_ADS[number % HOUSE_ADS.length] ?? HOUSE_ADS[0];
   return (
     <AdLayout
@@ -21,7 +21,7 @@ export function HouseFace({ number, inert }: { number: number; inert: boolean })
       headline={t(`discover.ad.${name}.headline`)}
       body={t(`discover.ad.${name}.body`)}
       action={{ label: t(`discover.ad.${name}.action`), onPress }}
-      inert={inert}
+      {...inDeck}
     />
   );
 }

@@ -1,12 +1,12 @@
 import ExternalLink from 'lucide-react-native/icons/external-link';
 import Megaphone from 'lucide-react-native/icons/megaphone';
 import { Linking } from 'react-native';
-import { AdLayout } from '@/components/discover/AdLayout';
+import { AdLayout, type AdInDeck } from '@/components/discover/AdLayout';
 import type { SponsorCard } from '@/domain/ads/ad';
 import { showError } from '@/hooks/server/useChange';
 import { t } from '@/i18n';
 
-export function SponsorFace({ ad, inert }: { ad: SponsorCard; inert?: boolean }) {
+export function SponsorFace({ ad, ...inDeck }: AdInDeck & { ad: SponsorCard }) {
   return (
     <AdLayout
       label={t('discover.ad.label', { sponsor: ad.sponsor })}
@@ -20,7 +20,7 @@ export function SponsorFace({ ad, inert }: { ad: SponsorCard; inert?: boolean })
         label: t('discover.ad.learnMore'),
         onPress: () => Linking.openURL(ad.url).catch(showError),
       }}
-      inert={inert}
+      {...inDeck}
     />
   );
 }

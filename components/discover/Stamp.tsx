@@ -5,8 +5,9 @@ import Animated, { clamp, useAnimatedStyle, type SharedValue } from 'react-nativ
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { fixedColors, radius, space, themes } from '@/constants/theme';
+import { SWIPE_DISTANCE } from '@/domain/discover/drag';
 import type { SwipeAction } from '@/domain/pair/pair';
-import { SIDES, SWIPE_DISTANCE } from '@/hooks/discover/useCardMotion';
+import { SIDES } from '@/hooks/discover/useCardMotion';
 import { makeStyles } from '@/hooks/ui/makeStyles';
 import { t } from '@/i18n';
 

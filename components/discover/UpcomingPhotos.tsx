@@ -14,13 +14,13 @@ const WaitingPhoto = memo(Photo);
  */
 export function UpcomingPhotos() {
   const { cards, adsSeen } = useDeck();
-  const photos = [
-    ...cards.slice(0, PHOTOS_AHEAD).map((card) => card.photos[0]),
-    useSponsor(adsSeen)?.photo,
-  ];
+  const adPhoto = useSponsor(adsSeen)?.photo;
   return (
     <View aria-hidden style={styles.unseen}>
-      {photos.map((photo) => photo && <WaitingPhoto key={photo.key} photo={photo} />)}
+      {cards
+        .slice(0, PHOTOS_AHEAD)
+        .map(({ id, photos: [photo] }) => photo && <WaitingPhoto key={id} photo={photo} />)}
+      {adPhoto && <WaitingPhoto photo={adPhoto} />}
     </View>
   );
 }

@@ -1,7 +1,7 @@
 import { BlurTargetView, BlurView } from 'expo-blur';
 import Lock from 'lucide-react-native/icons/lock';
 import { useRef } from 'react';
-import { StyleSheet, type View } from 'react-native';
+import { Platform, StyleSheet, type View } from 'react-native';
 import Svg, { Ellipse, Rect } from 'react-native-svg';
 import { IconTile } from '@/components/ui/IconTile';
 import { Touchable } from '@/components/ui/Touchable';
@@ -25,7 +25,7 @@ export function HiddenTile({ place, onPress }: { place: number; onPress: () => v
         blurTarget={figure}
         blurMethod="dimezisBlurViewSdk31Plus"
         intensity={40}
-        style={styles.blur}
+        style={StyleSheet.absoluteFill}
       />
       <IconTile round icon={Lock} tone="onPhoto" size={layout.touchTarget} />
     </Touchable>
@@ -39,6 +39,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     overflow: 'hidden',
     borderRadius: radius.md,
+    // In a browser the blur also saturates, and without a filter the page bleeds in at its corners.
+    filter: Platform.select({ web: 'saturate(0.6)' }),
   },
-  blur: { ...StyleSheet.absoluteFillObject, borderRadius: radius.md },
 });

@@ -6,7 +6,7 @@ import { PhotoCaption } from '@/components/member/PhotoCaption';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { radius, space } from '@/constants/theme';
+import { radius, shadows, space } from '@/constants/theme';
 import type { LikesList } from '@/domain/likes/lists';
 import type { Card } from '@/domain/member/card';
 import { t } from '@/i18n';
@@ -30,28 +30,27 @@ export function MemberTile({ card, list, onLike }: MemberTileProps) {
         {photo && <Photo photo={photo} />}
       </Touchable>
       <PhotoCaption style={styles.caption}>
-        <View style={styles.words}>
-          <Text
-            variant="heading"
-            tone="onPhoto"
-            numberOfLines={2}
-            maxFontSizeMultiplier={1.3}
-            style={styles.name}
-          >
-            {t('member.nameAndAge', { name, age })}
-          </Text>
-          <Text variant="small" tone="onPhotoMuted" numberOfLines={1} maxFontSizeMultiplier={1.3}>
-            {job}
-          </Text>
-        </View>
-        <IconButton
-          solid
-          icon={Heart}
-          variant="filled"
-          label={t('likes.like', { name })}
-          onPress={onLike}
-        />
+        <Text
+          variant="heading"
+          tone="onPhoto"
+          numberOfLines={2}
+          maxFontSizeMultiplier={1.3}
+          style={styles.name}
+        >
+          {t('member.nameAndAge', { name, age })}
+        </Text>
+        <Text variant="small" tone="onPhotoMuted" numberOfLines={1} maxFontSizeMultiplier={1.3}>
+          {job}
+        </Text>
       </PhotoCaption>
+      <IconButton
+        solid
+        icon={Heart}
+        variant="filled"
+        label={t('likes.like', { name })}
+        onPress={onLike}
+        style={styles.like}
+      />
     </View>
   );
 }
@@ -59,13 +58,7 @@ export function MemberTile({ card, list, onLike }: MemberTileProps) {
 const styles = StyleSheet.create({
   tile: { flex: 1, overflow: 'hidden', borderRadius: radius.md },
   photo: { ...StyleSheet.absoluteFillObject, borderRadius: radius.md, outlineOffset: -4 },
-  caption: {
-    flexDirection: 'row',
-    alignItems: 'flex-end',
-    gap: space.xs,
-    padding: 10,
-    paddingTop: space.xxl,
-  },
-  words: { flex: 1, pointerEvents: 'none' },
+  caption: { gap: 0, padding: space.md, paddingTop: space.xxl, pointerEvents: 'none' },
   name: { fontSize: 17, lineHeight: 21 },
+  like: { ...shadows.raised, position: 'absolute', top: 6, right: 6 },
 });

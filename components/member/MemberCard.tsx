@@ -85,7 +85,7 @@ const useStyles = makeStyles(({ colors }) => ({
     backgroundColor: colors.surfaceAlt,
   },
   nameRow: { flexDirection: 'row', alignItems: 'center', gap: space.md, pointerEvents: 'box-none' },
-  name: { flex: 1, pointerEvents: 'none' },
+  name: { flex: 1, minWidth: 0, pointerEvents: 'none' },
   details: { gap: space.md, pointerEvents: 'none' },
   facts: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.lg, rowGap: 2 },
 }));

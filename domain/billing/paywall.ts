@@ -7,6 +7,7 @@ export const PAYWALL_REASONS = [
   'likesYou',
   'secondChance',
   'city',
+  'ads',
   'incognito',
   'lounge',
   'upgrade',

@@ -10,6 +10,7 @@ import {
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { layout, motion } from '@/constants/theme';
+import { actionOfDrag, SWIPE_DISTANCE } from '@/domain/discover/drag';
 import type { SwipeAction } from '@/domain/pair/pair';
 import { haptics } from '@/services/haptics';
 
@@ -24,10 +25,8 @@ export interface CardMotion {
 
 export const SIDES = { like: 1, pass: -1, top: 0, under: 0 };
 
-/** A card let go this many points from the middle is swiped. */
-export const SWIPE_DISTANCE = 110;
-// A flick counts for as far as it would carry the card in this time.
-const FLICK_SECONDS = 0.12;
+// A browser still reports the last speed of a pointer that has stood still for this long.
+const AT_REST_AFTER = 100;
 const DEGREES_PER_WIDTH = 16;
 const UNDER_SCALE = 0.95;
 
@@ -40,6 +39,7 @@ export function useCardMotion({ place, from, onSwipe }: CardMotion) {
   const x = useSharedValue(SIDES[from ?? 'top'] * offScreen);
   const y = useSharedValue(0);
   const scale = useSharedValue(place === 'under' ? UNDER_SCALE : 1);
+  const movedAt = useSharedValue(0);
   const [dragged, setDragged] = useState(false);
 
   useEffect(() => {
@@ -48,11 +48,12 @@ export function useCardMotion({ place, from, onSwipe }: CardMotion) {
     else x.set(withTiming(SIDES[place] * offScreen, FLIGHT));
   }, [place, offScreen, scale, x, y]);
 
-  async function release(reach: number) {
+  async function release(distance: number, speed: number) {
     // In a browser a click follows the release, and it must not turn the photo.
     setTimeout(() => setDragged(false));
-    const goes = Math.abs(reach) >= SWIPE_DISTANCE && (await onSwipe(reach > 0 ? 'like' : 'pass'));
-    if (!goes) for (const axis of [x, y]) axis.set(withSpring(0, SPRING));
+    const action = actionOfDrag(distance, speed);
+    if (action && (await onSwipe(action))) return;
+    for (const axis of [x, y]) axis.set(withSpring(0, SPRING));
   }
 
   const tick = haptics.select;
@@ -65,11 +66,11 @@ export function useCardMotion({ place, from, onSwipe }: CardMotion) {
       if (crosses) scheduleOnRN(tick);
       x.set(translationX);
       y.set(translationY / 2);
+      movedAt.set(Date.now());
     })
     .onEnd(({ translationX, velocityX }, completed) => {
-      const reach = translationX + velocityX * FLICK_SECONDS;
-      // A card flung back toward the middle is a change of mind, not a swipe the other way.
-      scheduleOnRN(release, completed && reach * translationX > 0 ? reach : 0);
+      const isMoving = Date.now() - movedAt.get() < AT_REST_AFTER;
+      scheduleOnRN(release, completed ? translationX : 0, isMoving ? velocityX : 0);
     });
 
   const style = useAnimatedStyle(() => ({

@@ -29,6 +29,7 @@ export const text = {
     likesYou: { title: 'See who likes you', subtitle: WITH_DELUXE },
     secondChance: { title: 'Get a Second Chance', subtitle: WITH_DELUXE },
     city: { title: 'Explore another city', subtitle: WITH_DELUXE },
+    ads: { title: 'Browse without ads', subtitle: WITH_DELUXE },
     incognito: { title: 'Go incognito', subtitle: WITH_VIP },
     lounge: { title: 'Step into the Lounge', subtitle: WITH_VIP },
     upgrade: { title: 'Choose your plan', subtitle: 'Chat with matches is always free.' },

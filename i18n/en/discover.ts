@@ -15,7 +15,7 @@ export const text = {
   empty: {
     title: 'No new members nearby',
     narrow:
-      'You’ve met everyone who fits your filters. Try ages {{low}} to {{high}}, within {{distance}}.',
+      'You’ve met everyone in your filters.\nTry ages {{low}} to {{high}}, within {{distance}}.',
     widest: 'You’ve met everyone for now. New members appear here as the committee welcomes them.',
     widen: 'Widen filters',
     lookAgain: 'Look again',
@@ -39,9 +39,10 @@ export const text = {
   },
   ad: {
     label: 'Ad from {{sponsor}}',
+    remove: 'Remove ads',
     learnMore: 'Learn more',
     deluxe: {
-      headline: 'See who already likes you',
+      headline: 'Meet your admirers',
       body: 'Deluxe also brings unlimited likes, rewind and no ads.',
       action: 'See Deluxe',
     },
