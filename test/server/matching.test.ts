@@ -3,23 +3,9 @@ import { expect, test } from 'vitest';
 import { chunks } from '@/domain/lists';
 import { runDueJobs } from '@/functions/jobs/runner';
 import { changePair } from '@/functions/pairs/change';
-import { inventMember, seededRandom, storeCrowd } from '../support/crowd';
+import { community } from '../support/community';
 import { peopleOn } from '../support/people';
-import { anotherInstance, createTestServer, dumpDatabase } from '../support/server';
-
-async function community(size) {
-  const server = createTestServer();
-  const people = peopleOn(server);
-  const random = seededRandom(size);
-  const crowd = Array.from({ length: size }, () =>
-    inventMember(random, { gender: 'woman', interestedIn: ['woman'] }),
-  );
-  await storeCrowd(server, crowd);
-  const members = crowd.map(({ user }) => ({ id: user.id, call: people.callAs(user.id) }));
-  const stored = async (name) =>
-    (await server.db.collection(name).get()).docs.map((doc) => doc.data());
-  return { server, members, stored, ...people };
-}
+import { anotherInstance, dumpDatabase } from '../support/server';
 
 test('a like that is returned makes a match, and tells the one who liked first', async () => {
   const {
