@@ -21,8 +21,10 @@ import { reports } from './reports';
 import { requests } from './requests';
 import { review } from './review';
 import { safety } from './safety';
+import { selfie } from './selfie';
 import { signIn } from './signIn';
 import { staff } from './staff';
+import { vouching } from './vouching';
 
 const others = [
   ads,
@@ -46,8 +48,10 @@ const others = [
   requests,
   review,
   safety,
+  selfie,
   signIn,
   staff,
+  vouching,
 ];
 const account = accountOver(others);
 
@@ -76,8 +80,10 @@ export const operations = {
   ...requests.operations,
   ...review.operations,
   ...safety.operations,
+  ...selfie.operations,
   ...signIn.operations,
   ...staff.operations,
+  ...vouching.operations,
 };
 
 type Operations = typeof operations;

@@ -1,4 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
+import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import Crown from 'lucide-react-native/icons/crown';
 import Flag from 'lucide-react-native/icons/flag';
@@ -24,6 +25,7 @@ export interface Section {
 export const SECTIONS: Section[] = [
   { name: 'applications', icon: Inbox, access: 'reviewer', queue: 'applications' },
   { name: 'changes', icon: Images, access: 'reviewer', queue: 'profileChanges' },
+  { name: 'selfies', icon: BadgeCheck, access: 'reviewer', queue: 'selfies' },
   { name: 'reports', icon: Flag, access: 'moderator', queue: 'reports' },
   { name: 'members', icon: Users, access: 'moderator' },
   { name: 'lounge', icon: Crown, access: 'moderator' },

@@ -27,6 +27,8 @@ const MARKS: Partial<Record<HistoryLine['event'], [LucideIcon, Tint]>> = {
   application_rejected: [X, 'danger'],
   change_approved: [Check, 'accent'],
   change_refused: [X, 'gold'],
+  selfie_verified: [Check, 'accent'],
+  selfie_refused: [X, 'gold'],
   reported: [Flag, 'gold'],
   report_dismissed: [Flag, 'neutral'],
   report_upheld: [Flag, 'danger'],

@@ -6,6 +6,7 @@ import { NoteSheet } from '@/components/console/NoteSheet';
 import { ProfileReview } from '@/components/console/ProfileReview';
 import { dotted, factsOf, nameAndAge } from '@/components/console/wording';
 import { MemberHistory } from '@/components/moderation/MemberHistory';
+import { VerifiedBadge } from '@/components/selfie/VerifiedBadge';
 import { Button } from '@/components/ui/Button';
 import { Pill } from '@/components/ui/Pill';
 import { toast } from '@/components/ui/toast';
@@ -33,10 +34,13 @@ export function MemberDetail({ member }: { member: MemberRecord }) {
       title={titleOf(member)}
       subtitle={dotted(content && factsOf(content), signIn)}
       badge={
-        <Pill
-          label={t(`moderation.statuses.${status}`)}
-          tone={isClosed(status) ? 'danger' : 'accent'}
-        />
+        <>
+          {member.verified && <VerifiedBadge />}
+          <Pill
+            label={t(`moderation.statuses.${status}`)}
+            tone={isClosed(status) ? 'danger' : 'accent'}
+          />
+        </>
       }
       footer={isRemovable && content && <Removal userId={id} name={content.firstName} />}
     >

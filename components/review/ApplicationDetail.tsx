@@ -9,9 +9,11 @@ import { Changes } from '@/components/review/Changes';
 import { DecisionBar } from '@/components/review/DecisionBar';
 import { Rubric } from '@/components/review/Rubric';
 import { VerdictSheets } from '@/components/review/VerdictSheets';
+import { VerifiedBadge } from '@/components/selfie/VerifiedBadge';
 import { Card } from '@/components/ui/Card';
 import { Pill } from '@/components/ui/Pill';
 import { Text } from '@/components/ui/Text';
+import { VouchCard } from '@/components/vouching/VouchCard';
 import { photoChanges } from '@/domain/review/changes';
 import { useDecision } from '@/hooks/review/useDecision';
 import type { Applicant, ReviewQueue } from '@/hooks/review/useQueue';
@@ -25,7 +27,7 @@ interface ApplicationDetailProps {
 }
 
 export function ApplicationDetail({ applicant, queue, reader }: ApplicationDetailProps) {
-  const { content, photos, previous } = applicant;
+  const { content, photos, previous, verified, vouch } = applicant;
   const { following, selection } = queue;
   const decision = useDecision(applicant, queue);
   const earlier = decision.outdated ?? previous?.content ?? content;
@@ -40,7 +42,12 @@ export function ApplicationDetail({ applicant, queue, reader }: ApplicationDetai
     <DetailPage
       title={nameAndAge(content)}
       subtitle={factsOf(content)}
-      badge={<Standing applicant={applicant} />}
+      badge={
+        <>
+          {verified && <VerifiedBadge />}
+          <Standing applicant={applicant} />
+        </>
+      }
       footer={footer}
     >
       {decision.outdated && (
@@ -52,6 +59,7 @@ export function ApplicationDetail({ applicant, queue, reader }: ApplicationDetai
         </Card>
       )}
       <Background applicant={applicant} />
+      {vouch && <VouchCard vouch={vouch} />}
       <ProfileReview
         content={content}
         photos={photos}

@@ -4,8 +4,9 @@ import { useMe } from '@/hooks/session/useMe';
 import { t } from '@/i18n';
 
 /** The committee's words to the signed-in person, if it left any. */
-export function CommitteeNote() {
-  const { note } = useMe().user;
+export function CommitteeNote({ aboutSelfie }: { aboutSelfie?: boolean }) {
+  const { user } = useMe();
+  const note = aboutSelfie ? user.selfie?.refusal : user.note;
   if (!note) return null;
   return (
     <Card>

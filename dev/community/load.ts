@@ -13,8 +13,10 @@ import { editProfiles } from './steps/profileChanges';
 import { enterSponsors } from './steps/sponsors';
 import { fileReports } from './steps/reports';
 import { sendRequests } from './steps/requests';
+import { checkSelfies } from './steps/selfies';
 import { appointStaff } from './steps/staff';
 import { makeSwipes } from './steps/swipes';
+import { vouchForFriends } from './steps/vouches';
 
 /** In order: a step may rely on those before it. */
 const STEPS: (() => Promise<void>)[] = [
@@ -27,6 +29,8 @@ const STEPS: (() => Promise<void>)[] = [
   enterSponsors,
   buyPlans,
   fillLounge,
+  checkSelfies,
+  vouchForFriends,
   editProfiles,
   makeSwipes,
   holdConversations,

@@ -3,14 +3,14 @@ import type { User } from '../member/user';
 import { DAY, HOUR, MINUTE } from '../time';
 
 export const POSES = [
-  'palm',
+  'wave',
   'thumbUp',
-  'thumbDown',
   'fist',
   'pointUp',
-  'horns',
+  'head',
   'ear',
-  'eye',
+  'chin',
+  'heart',
 ] as const;
 export type Pose = (typeof POSES)[number];
 
@@ -29,6 +29,9 @@ export interface SelfieCheck {
 }
 
 export const poseExpiry = ({ drawnAt }: SelfieCheck) => drawnAt + POSE_MINUTES * MINUTE;
+
+export const minutesLeft = (check: SelfieCheck, now: number) =>
+  Math.min(POSE_MINUTES, Math.ceil((poseExpiry(check) - now) / MINUTE));
 
 /** The check whose pose may still be answered, if there is one. */
 export function openCheck(check: SelfieCheck | null, now: number): SelfieCheck | null {
@@ -57,3 +60,12 @@ export function sendSelfie(
   if (!check || photo.createdAt < check.drawnAt) refuse('poseExpired');
   return { ...user, selfie: { ...check, photoKey: photo.key }, selfieSentAt: now };
 }
+
+export function selfieStage({ verified, selfie, selfieSentAt }: User) {
+  if (verified) return 'verified';
+  if (selfieSentAt) return 'waiting';
+  if (selfie && !selfie.photoKey) return 'unanswered';
+  return selfie?.refusal ? 'refused' : 'start';
+}
+
+export const waitingSelfie = (user: User) => (user.selfieSentAt && user.selfie?.photoKey) || null;

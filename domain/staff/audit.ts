@@ -4,6 +4,7 @@ export type AuditAction =
   | `application_${Verdict}`
   | `role_${'granted' | 'revoked'}`
   | `change_${'approved' | 'refused'}`
+  | `selfie_${'verified' | 'refused'}`
   | `member_${'warned' | 'removed'}`
   | `report_${'dismissed' | 'upheld'}`
   | 'photo_taken_down'

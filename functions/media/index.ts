@@ -9,6 +9,7 @@ import {
   PHOTO_URLS_PER_CALL,
 } from '@/domain/photos';
 import { idSchema } from '@/domain/schemas';
+import { HOUR } from '@/domain/time';
 import { feature } from '../core/feature';
 import { operation, requireAccess } from '../core/operation';
 import { requireProvider } from '../core/server';
@@ -42,7 +43,7 @@ const startUpload = operation({
         createdAt,
         recipientId: null,
         evidence: false,
-        checkAt: purpose === 'selfie' ? null : createdAt + USE_CHECKED_AFTER,
+        checkAt: createdAt + (purpose === 'selfie' ? HOUR : USE_CHECKED_AFTER),
       });
     return { key, target };
   },

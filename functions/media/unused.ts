@@ -1,4 +1,5 @@
 import { heldPhotoKeys } from '@/domain/profile/changes';
+import { waitingSelfie } from '@/domain/selfie/check';
 import { DAY } from '@/domain/time';
 import { sponsorCards } from '../ads';
 import { applications, drafts } from '../application/collections';
@@ -16,6 +17,7 @@ async function holderOf(server: Server, { key, ownerId, purpose, recipientId }: 
     return cards.empty ? null : 'ad';
   }
   const { user, profile } = (await readMember(server, ownerId)) ?? {};
+  if (purpose === 'selfie') return user && waitingSelfie(user) === key ? 'committee' : null;
   const inProfile = profile && heldPhotoKeys(profile).includes(key);
   if (user?.status === 'accepted') return inProfile ? 'member' : null;
   const [draft, application] = await readAll(server.db, [

@@ -4,7 +4,6 @@ import { endLapsedVisit } from '@/domain/discover/visit';
 import { refuse } from '@/domain/errors';
 import { listingOf, type Member } from '@/domain/member/listing';
 import { searchKeysOf } from '@/domain/moderation/search';
-import { withBadge } from '@/domain/selfie/badge';
 import { readAll, writeChange } from '../core/firestore';
 import { bumpRevision } from '../core/revisions';
 import type { Server } from '../core/server';
@@ -12,6 +11,7 @@ import { placeInRosters } from '../discover/rosters';
 import { indexHiders } from '../hiding/hiders';
 import { followPlan } from '../incognito/lapse';
 import { followCover } from '../requests/withhold';
+import { followSelfie } from '../selfie/follow';
 import { entitlements, listings, profiles, users } from './collections';
 
 export async function readMember(
@@ -37,7 +37,8 @@ export async function saveMember(
   before: Member,
   changed: Member,
 ): Promise<Member> {
-  const settled = followPlan(server, transaction, before, withBadge(changed));
+  const checked = followSelfie(server, transaction, before, changed);
+  const settled = followPlan(server, transaction, before, checked);
   const after = endLapsedVisit(before, settled, server.now());
   const { id } = after.user;
   const [listedBefore, listed] = [listingOf(before), listingOf(after)];

@@ -27,6 +27,7 @@ async function recordOf(server: Server, user: User, profile: Profile | undefined
   return {
     id: user.id,
     status: user.status,
+    verified: user.verified,
     phoneEnding: user.phone?.slice(-4) ?? null,
     /** Null once a closed profile has been erased. */
     content: profile ? contentOf(profile) : null,

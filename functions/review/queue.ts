@@ -7,14 +7,23 @@ import { operation } from '../core/operation';
 import { cursorSchema, readPage } from '../core/paging';
 import type { Server } from '../core/server';
 import { signPhotos } from '../media/photos';
+import { users } from '../members/collections';
+import { readVouch } from '../vouching/read';
 
 export const pendingApplications = (server: Server) =>
   applications(server).where('decision', '==', 'pending');
 
-async function withPhotos(server: Server, application: Application) {
+async function caseOf(server: Server, application: Application) {
   const { id, userId, submittedAt, version, content, previous, history } = application;
-  const photos = await signPhotos(server, content.photoKeys);
-  return { id, userId, submittedAt, version, content, previous, history, photos };
+  const [photos, [user]] = await Promise.all([
+    signPhotos(server, content.photoKeys),
+    readAll(server.db, [users(server).doc(userId)]),
+  ]);
+  const trust = {
+    verified: user?.verified ?? false,
+    vouch: user?.vouched ? await readVouch(server, userId) : null,
+  };
+  return { id, userId, submittedAt, version, content, previous, history, photos, ...trust };
 }
 
 /** Each item is the whole application, so that opening the next one needs no call. */
@@ -24,7 +33,7 @@ export const queue = operation({
   async run(server, { after }) {
     const oldestFirst = { by: 'submittedAt', direction: 'asc', after } as const;
     const { items, next } = await readPage(pendingApplications(server), oldestFirst);
-    return { items: await Promise.all(items.map((item) => withPhotos(server, item))), next };
+    return { items: await Promise.all(items.map((item) => caseOf(server, item))), next };
   },
 });
 
@@ -34,6 +43,6 @@ export const find = operation({
   input: z.object({ id: idSchema }),
   async run(server, { id }) {
     const [application] = await readAll(server.db, [applications(server).doc(id)]);
-    return application?.decision === 'pending' ? withPhotos(server, application) : null;
+    return application?.decision === 'pending' ? caseOf(server, application) : null;
   },
 });

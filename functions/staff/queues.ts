@@ -8,6 +8,7 @@ import type { Server } from '../core/server';
 import { openReports } from '../reports/queue';
 import { pendingChanges } from '../profile/queue';
 import { pendingApplications } from '../review/queue';
+import { pendingSelfies } from '../selfie/queue';
 import { countOf } from './count';
 
 const QUEUES: {
@@ -17,6 +18,7 @@ const QUEUES: {
 }[] = [
   { name: 'applications', access: 'reviewer', waiting: pendingApplications },
   { name: 'profileChanges', access: 'reviewer', waiting: pendingChanges },
+  { name: 'selfies', access: 'reviewer', waiting: pendingSelfies },
   { name: 'reports', access: 'moderator', waiting: openReports },
 ];
 

@@ -4,6 +4,7 @@ export const text = {
   sections: {
     applications: 'Applications',
     changes: 'Photo changes',
+    selfies: 'Selfies',
     reports: 'Reports',
     lounge: 'Lounge',
     members: 'Members',

@@ -29,3 +29,4 @@ export * as shareDate from './shareDate';
 export * as signIn from './signIn';
 export * as status from './status';
 export * as ui from './ui';
+export * as vouching from './vouching';

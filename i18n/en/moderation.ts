@@ -29,6 +29,8 @@ export const text = {
     application_changes_requested: 'Changes requested',
     change_approved: 'Profile change approved',
     change_refused: 'Profile change refused',
+    selfie_verified: 'Verified by selfie',
+    selfie_refused: 'Asked for another selfie',
     reported: 'Reported',
     report_dismissed: 'Report dismissed',
     report_upheld: 'Report upheld',

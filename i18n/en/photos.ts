@@ -28,6 +28,10 @@ export const text = {
       title: 'Akoma can’t use your camera',
       message: 'To take a photo, allow camera access in Settings.',
     },
+    selfie: {
+      title: 'Akoma can’t use your camera',
+      message: 'To take your selfie, allow camera access in Settings. You can pick up right here.',
+    },
   },
   advice: {
     title: 'What the committee looks for',

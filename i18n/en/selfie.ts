@@ -1,7 +1,103 @@
-export const text = { badge: 'Verified' };
+export const text = {
+  title: 'Selfie check',
+  badge: 'Verified',
+  meaning: 'Verified by the committee with a selfie',
+  start: {
+    row: 'Get verified',
+    hint: 'One selfie, seen only by the committee',
+    title: 'Show that it’s really you',
+    message: 'We name a pose, you take a selfie, and your profile earns a Verified badge.',
+    action: 'Show my pose',
+  },
+  unanswered: {
+    row: 'Get verified',
+    hint: 'Finish your selfie check',
+    title: 'That pose has expired',
+    message: 'No harm done. Get a new one when you have a minute and good light.',
+    action: 'Show a new pose',
+  },
+  waiting: {
+    row: 'Selfie sent',
+    hint: 'It’s with the committee',
+    title: 'It’s with the committee',
+    message: 'We’ll tell you as soon as someone has seen your selfie.',
+    action: 'Done',
+  },
+  refused: {
+    row: 'Try another selfie',
+    hint: 'The committee left you a note',
+    title: 'Let’s try another selfie',
+    message: 'We couldn’t verify that one, and we’ve deleted it. Nothing else has changed.',
+    action: 'Show a new pose',
+  },
+  verified: {
+    row: 'Verified',
+    hint: 'Your badge is on your profile',
+    title: 'You’re verified',
+    message:
+      'We’ve deleted your selfie. The badge stays while you keep at least one of the photos we checked.',
+    action: 'Done',
+  },
+  promises: {
+    person: 'A person checks it, never face recognition',
+    unseen: 'Members never see it',
+    deleted: 'We delete it once it’s checked',
+  },
+  poses: {
+    wave: 'Hold up an open hand',
+    thumbUp: 'Give a thumbs-up',
+    fist: 'Raise a fist',
+    pointUp: 'Point straight up',
+    head: 'Rest a hand on your head',
+    ear: 'Point to your ear',
+    chin: 'Put a finger on your chin',
+    heart: 'Put a hand on your heart',
+  },
+  advice: 'Use either hand. Find good light, and keep your whole face in view.',
+  minutesLeft_one: '1 minute left',
+  minutesLeft_other: '{{count}} minutes left',
+  take: 'Open the camera',
+  retake: 'Take it again',
+  yours: 'Your selfie',
+  lookOver: 'Can you see your face and the pose clearly?',
+  send: 'Send to the committee',
+  review: {
+    order: 'Oldest first',
+    waiting: 'waiting {{time}}',
+    empty: { title: 'No selfies are waiting', message: 'New ones appear here as they’re sent.' },
+    selfie: 'Selfie',
+    selfieOf: '{{name}}’s selfie',
+    asked: 'We asked',
+    photos: 'Profile photos',
+    guide:
+      'Verify only if the pose is right and every photo shows this person. Either way, the selfie is deleted.',
+    approve: 'Verify',
+    approved: '{{name}} is verified.',
+    refuse: 'Ask for another',
+    refuseTitle: 'Ask for another selfie',
+    reasonHint: '{{name}} reads your note and can try again. Nothing else changes for them.',
+    reasonRequired: 'Say what to do differently.',
+    reasons: {
+      pose: {
+        label: 'Wrong pose',
+        text: 'We couldn’t see the pose we asked for. Please keep your hand in the picture.',
+      },
+      unclear: {
+        label: 'Face unclear',
+        text: 'We couldn’t see your face clearly. Please try again in better light.',
+      },
+      mismatch: {
+        label: 'Doesn’t match',
+        text: 'We couldn’t match your selfie with all of your photos. Please check that each is a recent one of you.',
+      },
+    },
+  },
+};
 
 export const errors = {
   outOfPoses_one: 'You’ve had {{limit}} poses today. You can have another within the hour.',
   outOfPoses_other: 'You’ve had {{limit}} poses today. You can have another in {{count}} hours.',
   poseExpired: 'That pose has expired. Get a new one and take another selfie.',
+  selfieGone: 'That selfie is no longer waiting.',
+  photosChanged: 'Their photos have just changed. Look again before you decide.',
 };

@@ -8,15 +8,16 @@ import { t } from '@/i18n';
 import { encodeJpeg } from './encode';
 import type { LocalPhoto } from './localPhoto';
 
-export type PhotoSource = 'library' | 'camera';
+export type PhotoSource = 'library' | 'camera' | 'selfie';
 
 const MEGABYTE = 1024 * 1024;
 const HEIC = /hei[cf]$/i;
 
-async function mayOpen(source: PhotoSource): Promise<boolean> {
-  const { granted } = await (source === 'camera'
-    ? ImagePicker.requestCameraPermissionsAsync()
-    : ImagePicker.requestMediaLibraryPermissionsAsync());
+/** Asks for access, and offers Settings if it is denied. */
+export async function mayOpen(source: PhotoSource): Promise<boolean> {
+  const { granted } = await (source === 'library'
+    ? ImagePicker.requestMediaLibraryPermissionsAsync()
+    : ImagePicker.requestCameraPermissionsAsync());
   if (granted) return true;
   const wantsSettings = await confirm({
     title: t(`photos.denied.${source}.title`),
@@ -60,9 +61,10 @@ export async function pickPhotos(
   limit = 1,
 ): Promise<LocalPhoto[]> {
   if (!(await mayOpen(source))) return [];
+  const { front, back } = ImagePicker.CameraType;
   const picking =
-    source === 'camera'
-      ? ImagePicker.launchCameraAsync()
+    source !== 'library'
+      ? ImagePicker.launchCameraAsync({ cameraType: source === 'selfie' ? front : back })
       : ImagePicker.launchImageLibraryAsync({
           allowsMultipleSelection: limit > 1,
           selectionLimit: limit,

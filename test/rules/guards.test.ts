@@ -11,21 +11,26 @@ afterAll(cleanup);
 
 const setUser = (person, fields) => server.db.doc(`users/${person.id}`).update(fields);
 
-test.each([{ status: 'accepted' }, { tier: 'vip' }, { role: 'reviewer' }, { incognito: true }])(
-  'no client can set %j',
-  async (fields) => {
-    const applicant = await createApplicant();
-    for (const client of [
-      clientOf(applicant),
-      clientOf(applicant, { role: 'reviewer', admin: true }),
-      clientOf(await createStaff()),
-    ]) {
-      expect(
-        await isAllowed(client.doc(`users/${applicant.id}`).set(fields, { merge: true })),
-      ).toBe(false);
-    }
-  },
-);
+test.each([
+  { status: 'accepted' },
+  { tier: 'vip' },
+  { role: 'reviewer' },
+  { incognito: true },
+  { verified: true },
+  { checkedPhotoKeys: ['a'] },
+  { vouched: true },
+])('no client can set %j', async (fields) => {
+  const applicant = await createApplicant();
+  for (const client of [
+    clientOf(applicant),
+    clientOf(applicant, { role: 'reviewer', admin: true }),
+    clientOf(await createStaff()),
+  ]) {
+    expect(await isAllowed(client.doc(`users/${applicant.id}`).set(fields, { merge: true }))).toBe(
+      false,
+    );
+  }
+});
 
 describe('what an owner writes', async () => {
   const applicant = await createApplicant();

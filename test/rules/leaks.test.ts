@@ -9,10 +9,12 @@ import { OPERATIONS, validInputs } from '../support/inputs';
 import { replyTo, startThread } from '../support/lounge';
 import { ATLANTA } from '../support/samples';
 import { dumpDatabase } from '../support/server';
+import { sendSelfie, vouch } from '../support/trust';
 import { createWorld, isAllowed } from './world';
 
 const SEED = Number(process.env.AKOMA_SEED ?? 5);
 const TOKEN = 'viewer';
+const VOUCHED_WORDS = 'For the committee’s eyes only';
 
 const block = (hidden, viewer) => hidden.call('safety.block', { memberId: viewer.id });
 
@@ -38,7 +40,11 @@ const VIEWERS = {
     await block(hidden, viewer);
     return viewer;
   },
-  'an applicant': ({ createApplicant }) => createApplicant(),
+  async 'an applicant'({ createApplicant }, hidden) {
+    const viewer = await createApplicant();
+    await vouch(hidden, viewer, VOUCHED_WORDS);
+    return viewer;
+  },
 };
 
 /** A member who has used the app, a friend of hers whom members may see, and someone who must not find her. */
@@ -65,6 +71,7 @@ async function createScene(role) {
   await runDueJobs(world.server);
 
   const keys = [...hidden.profile.photoKeys, key];
+  const selfie = (await sendSelfie(world, friend)).key;
   const privateFacts = await Promise.all(
     [hidden, friend].map(async ({ phone, read }) => {
       const { birthdate, homeLat, homeLng } = (await read()).profile;
@@ -75,8 +82,8 @@ async function createScene(role) {
     ...world,
     viewer,
     hiddenId: hidden.id,
-    secrets: [hidden.id, hidden.firstName, ...keys, ...privateFacts.flat()],
-    targets: [hidden.id, keys[0], key, ...threads, matchId, pairId(hidden.id, viewer.id)],
+    secrets: [hidden.id, hidden.firstName, ...keys, selfie, VOUCHED_WORDS, ...privateFacts.flat()],
+    targets: [hidden.id, keys[0], key, selfie, ...threads, matchId, pairId(hidden.id, viewer.id)],
     friendId: friend.id,
   };
 }

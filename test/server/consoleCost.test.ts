@@ -14,6 +14,7 @@ const CALLS = {
   queue: ['review.queue', {}],
   members: ['moderation.search', { query: '' }],
   search: ['moderation.search', { query: 'ima' }],
+  selfies: ['selfie.queue', {}],
   ads: ['ads.list', {}],
   log: ['staff.log', {}],
   overview: ['review.overview', { span: 30 }],
@@ -26,9 +27,20 @@ async function addToEveryList(count: number) {
     const { user, profile } = inventMember(random);
     const { id } = user;
     const documents = {
-      users: { ...user, searchKeys: searchKeysOf(profile.firstName) },
+      users: {
+        ...user,
+        searchKeys: searchKeysOf(profile.firstName),
+        selfie: { photoKey: id },
+        selfieSentAt: at,
+      },
       profiles: profile,
-      applications: { id, decision: 'pending', submittedAt: at, content: contentOf(profile) },
+      applications: {
+        id,
+        userId: id,
+        decision: 'pending',
+        submittedAt: at,
+        content: contentOf(profile),
+      },
       auditLog: { id, at, action: 'application_accepted', targetId: id },
       ads: { id, createdAt: at, photoKey: null },
     };
@@ -48,14 +60,20 @@ async function readsOfEach() {
 
 test('each list gives everyone once, and a page costs the same reads at ten times the data', async () => {
   await addToEveryList(25);
-  for (const [name, input] of [CALLS.queue, CALLS.members, CALLS.search, CALLS.ads]) {
+  for (const [name, input] of [
+    CALLS.queue,
+    CALLS.members,
+    CALLS.search,
+    CALLS.selfies,
+    CALLS.ads,
+  ]) {
     const first = await ruth.call(name, input);
     const second = await ruth.call(name, { ...input, after: first.next });
     const ids = [...first.items, ...second.items].map(({ id }) => id);
     expect([ids.length, new Set(ids).size, second.next], name).toEqual([25, 25, null]);
   }
 
-  const reads = { queue: 22, members: 42, search: 42, ads: 22, log: 42, overview: 37 };
+  const reads = { queue: 42, selfies: 42, members: 42, search: 42, ads: 22, log: 42, overview: 37 };
   expect(await readsOfEach()).toEqual(reads);
   await addToEveryList(225);
   expect(await readsOfEach()).toEqual(reads);

@@ -10,8 +10,10 @@ test('an export fills every file, and has all that the member wrote, with her ph
   expect(files.account).toMatchObject([{ id: her.id, phone: her.phone }]);
   expect(
     [...new Set(JSON.stringify(files).match(new RegExp(`(?<=${HERS} )\\w+`, 'g')))].sort(),
-  ).toEqual('answers asks drafts hides posts regrets reports says whispers'.split(' '));
-  expect(photoKeys.sort()).toEqual([...her.profile.photoKeys, photos.inReview, photos.sent].sort());
+  ).toEqual('answers asks drafts hides posts regrets reports says vouches whispers'.split(' '));
+  expect(photoKeys.sort()).toEqual(
+    [...her.profile.photoKeys, photos.inReview, photos.sent, photos.selfie].sort(),
+  );
   expect(calls).toBe(1);
 });
 

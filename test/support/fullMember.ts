@@ -19,6 +19,7 @@ import { peopleOn, type Person } from './people';
 import { block, report, writeTo } from './safety';
 import { HOUSTON, SAMPLE_FORM } from './samples';
 import { createTestServer } from './server';
+import { sendSelfie, vouch } from './trust';
 
 /** Her name, and a part of everything that she writes. */
 export const HERS = 'Oyelaran';
@@ -45,6 +46,8 @@ export async function createFullMember() {
   tick();
   await her.call('application.submit', { profile: her.profile, acceptsTerms: true });
   await server.db.doc(`drafts/${her.id}`).set({ job: `${HERS} drafts` });
+  await her.call('vouching.redeem', { typed: '2222-2222' }).catch(() => 'mistyped');
+  await vouch(await named('Ifeoma'), her, `${THEIRS} is what I call her`);
   await people.decide(her, 'accepted');
 
   // Her plan, profile and settings.
@@ -58,6 +61,7 @@ export async function createFullMember() {
     inReview: await people.upload(her),
     sent: await people.upload(her, 'chat'),
     unsent: await people.upload(her, 'chat'),
+    selfie: (await sendSelfie(people, her)).key,
   };
   await her.call('profile.edit', { photoKeys: [...her.profile.photoKeys, photos.inReview] });
   await her.call('discover.visit', { cityId: HOUSTON.cityId });
@@ -115,6 +119,7 @@ export async function createFullMember() {
   await changeRole(server, her.id, { role: 'reviewer' });
   const applicant = await people.createApplicant({ firstName: 'Adaeze' });
   const applicationId = (await applicant.read()).user.applicationId!;
+  await vouch(her, applicant, `${HERS} vouches for her friend`);
   await her.call('review.open', { applicationId });
   await her.call('review.decide', { applicationId, version: 1, decision: 'accepted', note: '' });
   const adPhoto = await people.upload(her, 'ad');

@@ -24,10 +24,14 @@ const USUAL_FIELDS = {
   code: ['123456'],
   endsOn: ['2027-12-31'],
   phone: ['(404) 555-0123'],
+  phones: [['(404) 555-0123']],
+  seal: ['0'.repeat(64)],
   startsOn: ['2027-01-01'],
   timeZone: ['America/Chicago'],
+  typed: ['7KQM-2XW9'],
   url: ['example.com'],
   version: [1],
+  words: ['A kind and steady friend of ten years.'],
 };
 
 function invent(shape, field: string, random: Random, pool: Pool) {

@@ -1,0 +1,66 @@
+import { Image } from 'expo-image';
+import Camera from 'lucide-react-native/icons/camera';
+import Timer from 'lucide-react-native/icons/timer';
+import type { ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+import { PictureWithWords } from '@/components/selfie/PictureWithWords';
+import { PoseFigure } from '@/components/selfie/PoseFigure';
+import { Button } from '@/components/ui/Button';
+import { FieldError } from '@/components/ui/FieldError';
+import { Pill } from '@/components/ui/Pill';
+import { Screen } from '@/components/ui/Screen';
+import { radius } from '@/constants/theme';
+import { messageOf } from '@/domain/errors';
+import { minutesLeft, type SelfieCheck } from '@/domain/selfie/check';
+import { useSelfie } from '@/hooks/selfie/useSelfie';
+import { useNow } from '@/hooks/session/useNow';
+import { t } from '@/i18n';
+
+const WIDEST_PICTURE = 250;
+
+export function PoseStep({ header, check }: { header: ReactNode; check: SelfieCheck }) {
+  const { uri, take, sending } = useSelfie();
+  const count = minutesLeft(check, useNow());
+  const width = Math.min(WIDEST_PICTURE, useWindowDimensions().height * 0.29);
+
+  const footer = uri ? (
+    <>
+      <FieldError message={sending.error && messageOf(sending.error)} />
+      <Button
+        label={t('selfie.send')}
+        loading={sending.isPending}
+        onPress={() => sending.mutate(uri)}
+      />
+      <Button
+        variant="ghost"
+        label={t('selfie.retake')}
+        disabled={sending.isPending}
+        onPress={take}
+      />
+    </>
+  ) : (
+    <Button icon={Camera} label={t('selfie.take')} onPress={take} />
+  );
+  return (
+    <Screen scroll header={header} footer={footer}>
+      <PictureWithWords
+        title={t(`selfie.poses.${check.pose}`)}
+        message={t(uri ? 'selfie.lookOver' : 'selfie.advice')}
+      >
+        {uri ? (
+          <Image
+            source={{ uri }}
+            cachePolicy="none"
+            accessibilityLabel={t('selfie.yours')}
+            style={[styles.selfie, { width }]}
+          />
+        ) : (
+          <PoseFigure pose={check.pose} width={width} />
+        )}
+        <Pill tone="gold" icon={Timer} label={t('selfie.minutesLeft', { count })} />
+      </PictureWithWords>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ selfie: { aspectRatio: 3 / 4, borderRadius: radius.lg } });
