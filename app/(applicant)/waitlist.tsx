@@ -2,6 +2,7 @@ import { Redirect, router } from 'expo-router';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { EnableNotificationsRow } from '@/components/notifications/EnableNotificationsRow';
 import { SettingsButton } from '@/components/profile/SettingsButton';
+import { SelfieRow } from '@/components/selfie/SelfieRow';
 import { CommitteeNote } from '@/components/status/CommitteeNote';
 import { ConsoleLink } from '@/components/status/ConsoleLink';
 import { StatusPortrait } from '@/components/status/StatusPortrait';
@@ -12,6 +13,7 @@ import { Header } from '@/components/ui/Header';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { Logo } from '@/components/ui/Logo';
 import { Screen } from '@/components/ui/Screen';
+import { InvitationRow } from '@/components/vouching/InvitationRow';
 import { useMe } from '@/hooks/session/useMe';
 import { t } from '@/i18n';
 
@@ -43,6 +45,8 @@ export default function Status() {
       <StrengthMeter />
       <ListGroup>
         <EnableNotificationsRow />
+        <SelfieRow />
+        <InvitationRow />
       </ListGroup>
       <ConsoleLink />
     </Screen>

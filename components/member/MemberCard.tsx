@@ -5,6 +5,7 @@ import { useWindowDimensions, View } from 'react-native';
 import { Fact } from '@/components/member/Fact';
 import { PhotoCaption } from '@/components/member/PhotoCaption';
 import { PhotoPager } from '@/components/member/PhotoPager';
+import { VerifiedBadge } from '@/components/selfie/VerifiedBadge';
 import { IconButton } from '@/components/ui/IconButton';
 import { PromptCard } from '@/components/ui/PromptCard';
 import { Text } from '@/components/ui/Text';
@@ -37,6 +38,7 @@ export function MemberCard({ card, onOpen, inert }: MemberCardProps) {
     <View style={styles.card}>
       <PhotoPager card={card} inert={inert} />
       <PhotoCaption>
+        {card.verified && <VerifiedBadge />}
         <View style={styles.nameRow}>
           <Text
             role="heading"

@@ -1,3 +1,4 @@
+import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import Briefcase from 'lucide-react-native/icons/briefcase';
 import GraduationCap from 'lucide-react-native/icons/graduation-cap';
 import MapPin from 'lucide-react-native/icons/map-pin';
@@ -38,6 +39,7 @@ export function ProfileDetails({ card, promptAction }: ProfileDetailsProps) {
       <NumberedPhoto card={card} index={0} />
       <Reasons card={card} />
       <Panel style={styles.column}>
+        {card.verified && <Fact icon={BadgeCheck} text={t('selfie.meaning')} />}
         <Fact icon={Briefcase} text={card.job} />
         <Fact icon={GraduationCap} text={card.education} />
         <Fact icon={MapPin} text={whereabouts} />

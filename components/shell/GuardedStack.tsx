@@ -38,6 +38,7 @@ export function GuardedStack() {
         <Stack.Protected guard={may('signedIn') && !closed && me?.user.status !== 'draft'}>
           <Stack.Screen name="intentions" />
           <Stack.Screen name="interests" />
+          <Stack.Screen name="selfie" />
         </Stack.Protected>
         <Stack.Protected guard={may('signedIn')}>
           <Stack.Screen name="export" />

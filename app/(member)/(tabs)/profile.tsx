@@ -3,13 +3,16 @@ import { ProfileSections } from '@/components/profile/ProfileSections';
 import { ProfileSummary, SUMMARY_AVATAR } from '@/components/profile/ProfileSummary';
 import { Refusals } from '@/components/profile/Refusals';
 import { SettingsButton } from '@/components/profile/SettingsButton';
+import { SelfieRow } from '@/components/selfie/SelfieRow';
 import { ConsoleLink } from '@/components/status/ConsoleLink';
 import { StrengthMeter } from '@/components/strength/StrengthMeter';
 import { Header } from '@/components/ui/Header';
+import { ListGroup } from '@/components/ui/ListGroup';
 import { QueryState } from '@/components/ui/QueryState';
 import { Screen } from '@/components/ui/Screen';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { SkeletonRows } from '@/components/ui/SkeletonRows';
+import { InvitationRow } from '@/components/vouching/InvitationRow';
 import { answersOf } from '@/domain/application/draft';
 import { asProposed } from '@/domain/profile/changes';
 import { useMyProfile } from '@/hooks/session/useMyProfile';
@@ -36,6 +39,10 @@ export default function ProfileTab() {
               <ProfileSummary />
               <Refusals profile={profile} />
               <StrengthMeter />
+              <ListGroup>
+                <SelfieRow />
+                <InvitationRow />
+              </ListGroup>
               <ConsoleLink />
               <ProfileSections
                 answers={answersOf(asProposed(profile))}

@@ -2,6 +2,7 @@ import { CLOSED_PROFILE_KEPT_FOR } from '@/domain/member/status';
 import { EVIDENCE_MESSAGES } from '@/domain/safety/report';
 import { SEALED_DAYS } from '@/domain/safety/sealedChat';
 import { DAY } from '@/domain/time';
+import { INVITATION_KEPT_DAYS } from '@/domain/vouching/invitation';
 import type { Article } from './article';
 
 export const privacy: Article = ({ name, email }) => ({
@@ -31,6 +32,14 @@ export const privacy: Article = ({ name, email }) => ({
           'What you do here.',
           'Likes, passes, matches, messages, posts, blocks, reports and settings, and an address for your device’s notifications.',
         ],
+        [
+          'A selfie, if you ask to be verified.',
+          'A person on the committee compares it with your photos. Members see only the badge, and we use no face recognition.',
+        ],
+        [
+          'Invitations.',
+          'When a member vouches for someone, the committee reads the first name and words they wrote. We never tell that member the outcome.',
+        ],
         ['Your plan.', 'What you bought and when. Your payment details stay with the store.'],
       ],
     },
@@ -59,6 +68,11 @@ export const privacy: Article = ({ name, email }) => ({
     {
       title: 'How long we keep it',
       points: [
+        ['A selfie', 'is erased as soon as it’s been checked.'],
+        [
+          'An invitation',
+          `is erased after ${INVITATION_KEPT_DAYS} days. If it was used, its words stay with that application until either profile is erased.`,
+        ],
         [
           'When a chat ends,',
           `it’s sealed for ${SEALED_DAYS} days in case of a report, then erased.`,
