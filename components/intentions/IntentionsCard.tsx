@@ -49,8 +49,8 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.md,
-    flexBasis: 220,
-    flexGrow: 1,
+    flexBasis: 320,
+    flexShrink: 1,
   },
   words: { flex: 1 },
 });

@@ -30,10 +30,8 @@ export function StepRow({
       leading={
         done ? <IconTile round icon={Check} tone="primary" /> : <IconTile icon={ICONS[name]} />
       }
-      title={t(`intentions.strength.steps.${name}.title`)}
-      subtitle={
-        done ? t('intentions.strength.done') : t(`intentions.strength.steps.${name}.hint`, STRONG)
-      }
+      title={t(`strength.steps.${name}.title`)}
+      subtitle={done ? t('strength.done') : t(`strength.steps.${name}.hint`, STRONG)}
       onPress={() => onOpen(step)}
     />
   );

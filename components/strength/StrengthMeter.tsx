@@ -24,7 +24,7 @@ export function StrengthMeter() {
 
   const { steps, next, percent } = strengthOf(user, profile);
   const who = user.status === 'accepted' ? 'member' : 'applicant';
-  const title = t(`intentions.strength.${who}.${next ? 'title' : 'complete'}`);
+  const title = t(`strength.${who}.${next ? 'title' : 'complete'}`);
 
   function open({ name }: StrengthStep) {
     setShowingAll(false);
@@ -39,15 +39,15 @@ export function StrengthMeter() {
           {title}
         </Text>
         <Text aria-hidden variant="heading" tone="accent">
-          {t('intentions.strength.percent', { percent })}
+          {t('strength.percent', { percent })}
         </Text>
       </View>
       <ProgressBar label={title} value={percent / 100} style={styles.bar} />
       {next && <StepRow step={next} onOpen={open} />}
       {next && <Divider bold />}
-      <TextButton label={t('intentions.strength.seeAll')} onPress={() => setShowingAll(true)} />
+      <TextButton label={t('strength.seeAll')} onPress={() => setShowingAll(true)} />
       <Sheet visible={showingAll} title={title} onClose={() => setShowingAll(false)}>
-        <Text tone="muted">{t(`intentions.strength.${who}.note`)}</Text>
+        <Text tone="muted">{t(`strength.${who}.note`)}</Text>
         <ListGroup>
           {steps.map((step) => (
             <StepRow key={step.name} step={step} onOpen={open} />

@@ -9,12 +9,7 @@ export function Tour() {
   const focused = useIsFocused();
   const { isDue, finish } = useIntro('tour');
   return (
-    <Overlay
-      centered
-      visible={isDue && focused}
-      label={t('intentions.tour.title')}
-      onClose={finish}
-    >
+    <Overlay centered visible={isDue && focused} label={t('tour.title')} onClose={finish}>
       {(opacity) => (
         <ThemeScope name="plum">
           <TourCards opacity={opacity} onFinish={finish} />

@@ -37,9 +37,9 @@ export function TourCards({
     <Animated.View style={[styles.frame, { opacity }]}>
       <View style={styles.top}>
         <Text aria-live="polite" variant="overline" tone="gold">
-          {t('intentions.tour.position', { number: index + 1, total: TOUR_CARDS.length })}
+          {t('tour.position', { number: index + 1, total: TOUR_CARDS.length })}
         </Text>
-        <TextButton label={t('intentions.tour.skip')} tone="muted" onPress={onFinish} />
+        <TextButton label={t('tour.skip')} tone="muted" onPress={onFinish} />
       </View>
       <ScrollView alwaysBounceVertical={false}>
         <ScrollView
@@ -55,17 +55,17 @@ export function TourCards({
             <View key={card} aria-hidden={place !== index} style={[styles.card, { width }]}>
               <TourPicture card={card} />
               <Text role="heading" variant="heading" align="center">
-                {t(`intentions.tour.${card}.title`)}
+                {t(`tour.${card}.title`)}
               </Text>
               <Text tone="muted" align="center">
-                {t(`intentions.tour.${card}.message`)}
+                {t(`tour.${card}.message`)}
               </Text>
             </View>
           ))}
         </ScrollView>
       </ScrollView>
       <Button
-        label={t(isLast ? 'intentions.tour.finish' : 'intentions.tour.next')}
+        label={t(isLast ? 'tour.finish' : 'tour.next')}
         onPress={isLast ? onFinish : turn}
         style={styles.next}
       />
@@ -91,6 +91,6 @@ const useStyles = makeStyles(({ colors }) => ({
     paddingLeft: space.xl,
     paddingRight: space.lg,
   },
-  card: { gap: space.sm, paddingTop: space.xs, paddingHorizontal: space.lg },
+  card: { gap: space.sm, paddingVertical: space.xs, paddingHorizontal: space.lg },
   next: { margin: space.lg },
 }));

@@ -37,12 +37,7 @@ export function TourPicture({ card }: { card: (typeof TOUR_CARDS)[number] }) {
         />
       )}
       {card === 'write' && (
-        <Pill
-          tone="primary"
-          icon={Star}
-          label={t('intentions.tour.write.example')}
-          style={styles.caption}
-        />
+        <Pill tone="primary" icon={Star} label={t('tour.write.example')} style={styles.caption} />
       )}
     </View>
   );
@@ -54,6 +49,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: space.lg,
+    marginBottom: space.sm,
     paddingBottom: space.md,
   },
   tilted: { transform: [{ rotate: '5deg' }] },

@@ -28,5 +28,7 @@ export * as settings from './settings';
 export * as shareDate from './shareDate';
 export * as signIn from './signIn';
 export * as status from './status';
+export * as strength from './strength';
+export * as tour from './tour';
 export * as ui from './ui';
 export * as vouching from './vouching';

@@ -21,8 +21,8 @@ export const text = {
     want: 'Want children',
     open: 'Open to children',
     none: 'Don’t want children',
-    haveWantMore: 'Have children, open to more',
-    haveEnough: 'Have children, no more',
+    haveWantMore: 'Parent, open to more',
+    haveEnough: 'Parent, family complete',
   },
   faith: {
     christian: 'Christian',
@@ -48,7 +48,7 @@ export const text = {
   },
   rootsWords: 'In your own words',
   rootsExample: 'Gullah, Igbo, Trini…',
-  rootsHint: 'Roots never affect who you see, or who sees you.',
+  rootsHint: 'Roots never affect who is shown.',
   height: {
     add: 'Add my height',
     label: 'My height',
@@ -156,51 +156,6 @@ export const text = {
     business: 'Entrepreneurship',
     investing: 'Investing',
     languages: 'Languages',
-  },
-  strength: {
-    applicant: {
-      title: 'Strengthen your application',
-      complete: 'Your application is complete',
-      note: 'All of this is optional. It helps the committee know you, and never changes your place in line.',
-    },
-    member: {
-      title: 'Strengthen your profile',
-      complete: 'Your profile is complete',
-      note: 'All of this is optional. It gives the right people more to go on.',
-    },
-    percent: '{{percent}}%',
-    seeAll: 'See all steps',
-    done: 'Done',
-    steps: {
-      intentions: { title: 'Say what you’re looking for', hint: 'Marriage, or friendship first' },
-      interests: { title: 'Choose your interests', hint: 'Pick at least {{interests}}' },
-      selfie: { title: 'Take a selfie check', hint: 'It earns the Verified badge' },
-      photos: { title: 'Add more photos', hint: '{{photos}} or more show the life you lead' },
-      about: { title: 'Say more about yourself', hint: 'Aim for {{about}} characters or more' },
-    },
-  },
-  tour: {
-    title: 'How Discover works',
-    position: '{{number}} of {{total}}',
-    next: 'Next',
-    skip: 'Skip',
-    finish: 'Start discovering',
-    choose: {
-      title: 'One person at a time',
-      message:
-        'Swipe right to like and left to pass, or use the buttons. Tap a photo for the next one, and the arrow for the whole profile.',
-    },
-    share: {
-      title: 'See what you share',
-      message:
-        'Members who want what you want come sooner, and the card says why. Filters narrow it down.',
-    },
-    write: {
-      title: 'Say the first word',
-      message:
-        'When you like each other, it’s a match. If you’d rather not wait, the star sends a direct message.',
-      example: 'Which record goes on first?',
-    },
   },
 };
 

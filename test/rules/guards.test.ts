@@ -38,6 +38,14 @@ describe('what an owner writes', async () => {
   const mayWrite = (collection, data) =>
     isAllowed(client.doc(`${collection}/${applicant.id}`).set(data));
 
+  test('intentions get past the server’s checks by neither the profile nor the draft', async () => {
+    const answers = { intentions: { goal: 'marriage' } };
+    expect([await mayWrite('profiles', answers), await mayWrite('drafts', answers)]).toEqual([
+      false,
+      false,
+    ]);
+  });
+
   test('a whole draft and whole preferences are taken', async () => {
     expect(
       await mayWrite('drafts', {

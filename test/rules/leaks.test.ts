@@ -55,6 +55,7 @@ async function createScene(role) {
     world.createMember({ tier: 'vip', firstName, birthdate, home: { ...ATLANTA, lat, lng } });
   const hidden = await vip('Oyelaran', '1988-02-11', 33.81, -84.29);
   const friend = await vip('Thandiwe', '1991-09-23', 33.68, -84.47);
+  await hidden.call('intentions.save', { goal: 'marriage', rootsWords: 'Gullah' });
 
   const matchId = await world.match(hidden, friend);
   const key = await world.upload(hidden, 'chat');
@@ -82,7 +83,15 @@ async function createScene(role) {
     ...world,
     viewer,
     hiddenId: hidden.id,
-    secrets: [hidden.id, hidden.firstName, ...keys, selfie, VOUCHED_WORDS, ...privateFacts.flat()],
+    secrets: [
+      hidden.id,
+      hidden.firstName,
+      'Gullah',
+      ...keys,
+      selfie,
+      VOUCHED_WORDS,
+      ...privateFacts.flat(),
+    ],
     targets: [hidden.id, keys[0], key, selfie, ...threads, matchId, pairId(hidden.id, viewer.id)],
     friendId: friend.id,
   };

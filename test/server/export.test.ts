@@ -10,7 +10,9 @@ test('an export fills every file, and has all that the member wrote, with her ph
   expect(files.account).toMatchObject([{ id: her.id, phone: her.phone }]);
   expect(
     [...new Set(JSON.stringify(files).match(new RegExp(`(?<=${HERS} )\\w+`, 'g')))].sort(),
-  ).toEqual('answers asks drafts hides posts regrets reports says vouches whispers'.split(' '));
+  ).toEqual(
+    'answers asks descends drafts hides posts regrets reports says vouches whispers'.split(' '),
+  );
   expect(photoKeys.sort()).toEqual(
     [...her.profile.photoKeys, photos.inReview, photos.sent, photos.selfie].sort(),
   );

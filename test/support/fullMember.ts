@@ -42,6 +42,7 @@ export async function createFullMember() {
     prompts: SAMPLE_FORM.prompts.map(({ q }) => ({ q, a: `${HERS} answers` })),
   });
   await server.auth.createUser({ uid: her.id });
+  await her.call('intentions.save', { goal: 'marriage', rootsWords: `${HERS} descends` });
   await people.decide(her, 'changes_requested', 'Tell us more.');
   tick();
   await her.call('application.submit', { profile: her.profile, acceptsTerms: true });
