@@ -25,7 +25,7 @@ export function NoConversations({ isSearching, newMatch }: NoConversationsProps)
     onPress: () => router.navigate(newMatch ? `/chat/${newMatch.id}` : '/discover'),
   };
   return (
-    <View style={styles.room}>
+    <View style={!newMatch && styles.room}>
       <EmptyState
         icon={ICONS[kind]}
         title={t(`matches.${kind}.title`)}

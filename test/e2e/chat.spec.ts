@@ -56,7 +56,7 @@ test('acceptance 6: a like that is returned makes a match, and both members can 
       await route.continue();
     });
     await composerOf(hers).fill('<b>My</b> street.');
-    await expect(his.getByLabel('Imani is typing')).toBeVisible();
+    await expect(his.getByLabel('Imani is typing')).toBeInViewport();
     await hers.keyboard.press('Enter');
     await expect(bubble(his, 'Imani: <b>My</b> street.')).toHaveText('<b>My</b> street.');
     await expect(hers.getByText(/^Read /)).toBeVisible();
