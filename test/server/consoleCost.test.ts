@@ -12,6 +12,7 @@ const random = seededRandom(7);
 
 const CALLS = {
   queue: ['review.queue', {}],
+  changes: ['profile.changes', {}],
   members: ['moderation.search', { query: '' }],
   search: ['moderation.search', { query: 'ima' }],
   selfies: ['selfie.queue', {}],
@@ -33,7 +34,7 @@ async function addToEveryList(count: number) {
         selfie: { photoKey: id },
         selfieSentAt: at,
       },
-      profiles: profile,
+      profiles: { ...profile, pendingSince: at },
       applications: {
         id,
         userId: id,
@@ -73,7 +74,16 @@ test('each list gives everyone once, and a page costs the same reads at ten time
     expect([ids.length, new Set(ids).size, second.next], name).toEqual([25, 25, null]);
   }
 
-  const reads = { queue: 42, selfies: 42, members: 42, search: 42, ads: 22, log: 42, overview: 37 };
+  const reads = {
+    queue: 42,
+    changes: 22,
+    selfies: 42,
+    members: 42,
+    search: 42,
+    ads: 22,
+    log: 42,
+    overview: 37,
+  };
   expect(await readsOfEach()).toEqual(reads);
   await addToEveryList(225);
   expect(await readsOfEach()).toEqual(reads);
