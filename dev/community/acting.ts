@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { localServer } from '@/dev/hub/server';
-import { refuse } from '@/domain/errors';
+import { isRefusal, refuse } from '@/domain/errors';
 import type { SwipeAction } from '@/domain/pair/pair';
 import type { Verdict } from '@/domain/review/application';
 import { applications } from '@/functions/application/collections';
@@ -23,14 +23,20 @@ export async function findUser(name: Name) {
 
 export const idOf = async (name: Name) => (await findUser(name))?.id ?? refuse('memberUnavailable');
 
-/** Calls an operation as one of the cast, `ago` milliseconds in the past. */
+/** Calls an operation as one of the cast, `ago` milliseconds in the past. It retries as the app does. */
 export async function act<Operation extends OperationName>(
   name: Name,
   operation: Operation,
   input: InputOf<Operation>,
   ago = 0,
 ) {
-  return dispatch(serverAt(ago), await idOf(name), operation, input);
+  for (;;) {
+    try {
+      return await dispatch(serverAt(ago), await idOf(name), operation, input);
+    } catch (error) {
+      if (!isRefusal(error, 'busy')) throw error;
+    }
+  }
 }
 
 export function swipe(from: Name, action: SwipeAction, toId: string, ago = 0) {
