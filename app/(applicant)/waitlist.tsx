@@ -3,6 +3,7 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import { EnableNotificationsRow } from '@/components/notifications/EnableNotificationsRow';
 import { SettingsButton } from '@/components/profile/SettingsButton';
 import { SelfieRow } from '@/components/selfie/SelfieRow';
+import { ArrivalChoices } from '@/components/status/ArrivalChoices';
 import { CommitteeNote } from '@/components/status/CommitteeNote';
 import { ConsoleLink } from '@/components/status/ConsoleLink';
 import { StatusPortrait } from '@/components/status/StatusPortrait';
@@ -48,6 +49,7 @@ export default function Status() {
         <SelfieRow />
         <InvitationRow />
       </ListGroup>
+      <ArrivalChoices />
       <ConsoleLink />
     </Screen>
   );

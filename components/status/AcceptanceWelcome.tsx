@@ -11,6 +11,7 @@ import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { motion, space } from '@/constants/theme';
 import type { Card } from '@/domain/member/card';
+import { usePause } from '@/hooks/pause/usePause';
 import { useIntro } from '@/hooks/session/useIntro';
 import { useMyCard } from '@/hooks/session/useMyProfile';
 import { useEased } from '@/hooks/ui/useEased';
@@ -27,6 +28,7 @@ export function AcceptanceWelcome() {
 
 function Doorway({ card, onEnter }: { card: Card; onEnter: () => void }) {
   const title = t('status.accepted.title', { name: card.firstName });
+  const action = t(usePause().on ? 'status.accepted.pausedAction' : 'status.accepted.action');
   const [photo] = card.photos;
   const opacity = useEased(1, { from: 0, duration: 2 * motion.slow });
   const scale = opacity.interpolate({ inputRange: [0, 1], outputRange: [0.88, 1] });
@@ -37,11 +39,7 @@ function Doorway({ card, onEnter }: { card: Card; onEnter: () => void }) {
     <Layer label={title} onClose={onEnter}>
       <BottomTabBarHeightContext value={undefined}>
         <AppFrame>
-          <Screen
-            plum
-            scroll
-            footer={<Button label={t('status.accepted.action')} onPress={onEnter} />}
-          >
+          <Screen plum scroll footer={<Button label={action} onPress={onEnter} />}>
             <Animated.View style={[styles.greeting, { opacity, transform: [{ scale }] }]}>
               <Arch width={200} height={268} style={styles.arch}>
                 {photo && <Photo photo={photo} />}

@@ -40,6 +40,7 @@ export const text = {
     title: 'Welcome to Akoma, {{name}}',
     message: 'The committee read your application and said yes. We’re glad you’re here.',
     action: 'Meet the members',
+    pausedAction: 'Come in',
   },
 };
 

@@ -40,6 +40,10 @@ export const privacy: Article = ({ name, email }) => ({
           'Invitations.',
           'When a member vouches for someone, the committee reads the first name and words they wrote. We never tell that member the outcome.',
         ],
+        [
+          'Numbers you hide from.',
+          'Only in a scrambled form, and only to hide you. We never read your contacts or write to those people.',
+        ],
         ['Your plan.', 'What you bought and when. Your payment details stay with the store.'],
       ],
     },
@@ -74,7 +78,7 @@ export const privacy: Article = ({ name, email }) => ({
           `is erased after ${INVITATION_KEPT_DAYS} days. If it was used, its words stay with that application until either profile is erased.`,
         ],
         [
-          'When a chat ends,',
+          'When a chat ends, or a request goes without a match,',
           `it’s sealed for ${SEALED_DAYS} days in case of a report, then erased.`,
         ],
         [
@@ -83,7 +87,7 @@ export const privacy: Article = ({ name, email }) => ({
         ],
         [
           'When you delete your account,',
-          `it vanishes at once. We erase your data within minutes, and your sealed chats after ${SEALED_DAYS} days.`,
+          `it vanishes at once. We erase your data within minutes, and your sealed chats and requests after ${SEALED_DAYS} days.`,
         ],
       ],
     },
@@ -106,7 +110,8 @@ export const privacy: Article = ({ name, email }) => ({
       title: 'Your choices',
       paragraphs: [
         'You can correct your profile whenever you like. In Settings you can export your data or delete your account, in the app or on the web. Notifications carry no message text unless you turn previews on.',
-        'Your device keeps your recent chats so that you can read them offline. Signing out clears them.',
+        'You can pause your profile, or hide it from people you know. A date that you share goes from your device to your friend, and never to us.',
+        'Your device keeps your recent chats so that you can read them offline, and the last four digits of the numbers you hide from. Signing out clears them.',
         `For any other request about your data, write to ${email}. You can also complain to the privacy authority where you live.`,
       ],
     },
