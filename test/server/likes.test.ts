@@ -114,12 +114,12 @@ test('both lists are counted to 50 and paged, and cost the same with 5,000 swipe
 
   const readsPerList = async (name) => (await metered(() => each(name))).reads / 2;
   const costs = async () => [await readsPerList('likes.list'), await readsPerList('likes.count')];
-  expect(await costs()).toEqual([48, 110]);
+  expect(await costs()).toEqual([47, 109]);
   await fillLists(
     server,
     viewer,
     Array.from({ length: 4900 }, () => randomUUID()),
     NOON - DAY,
   );
-  expect(await costs()).toEqual([48, 110]);
+  expect(await costs()).toEqual([47, 109]);
 }, 180_000);
