@@ -1,6 +1,6 @@
 import type { Place } from '@/domain/geo';
 import { fold } from '@/domain/text';
-import { countryOf, loadCities, placeOf, type City } from './cities';
+import { cityAt, countryOf, loadCities, placeOf, type Cities, type City } from './cities';
 
 const RESULTS = 8;
 // A whole name outranks a longer one that starts the same, unless that city is this much larger.
@@ -51,13 +51,13 @@ function isIn(city: City, qualifiers: string[]): boolean {
   return qualifiers.every((typed) => known.some((word) => word.startsWith(typed)));
 }
 
-function citiesNamed(cities: City[], typed: string): City[] {
-  const names = (searchNames ??= cities.map(({ name }) => spellOut(fold(name))));
+function citiesNamed(cities: Cities, typed: string): City[] {
+  searchNames ??= cities.labels.map((_, row) => spellOut(fold(cityAt(cities, row).name)));
   const spelled = spellOut(typed);
   const found: { city: City; weight: number }[] = [];
-  cities.forEach((city, index) => {
-    const name = names[index] ?? '';
+  searchNames.forEach((name, row) => {
     if (!name.startsWith(spelled) && !name.startsWith(typed) && name !== `the ${spelled}`) return;
+    const city = cityAt(cities, row);
     found.push({ city, weight: city.population * (name === spelled ? WHOLE_NAME_WEIGHT : 1) });
   });
   return found.sort((a, b) => b.weight - a.weight).map(({ city }) => city);

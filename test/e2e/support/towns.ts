@@ -1,6 +1,6 @@
 import { localServer } from '@/dev/hub/server';
 import { haversineKm, type Place } from '@/domain/geo';
-import { loadCities, placeOf } from '@/functions/places/cities';
+import { cityAt, loadCities, placeOf } from '@/functions/places/cities';
 
 // Farther than the widest distance filter, with room to place people around each town.
 const KM_APART = 400;
@@ -19,7 +19,8 @@ function takeNumber() {
 export async function claimTown() {
   const [number, cities] = await Promise.all([takeNumber(), loadCities()]);
   const towns: Place[] = [];
-  for (const city of cities) {
+  for (const row of cities.ids.keys()) {
+    const city = cityAt(cities, row);
     if (city.population > 60_000 || city.country === 'US' || !/^\w+$/.test(city.name)) continue;
     const place = placeOf(city);
     if (towns.every((town) => haversineKm(town, place) > KM_APART)) towns.push(place);
