@@ -59,7 +59,7 @@ async function run(
   const work = () => operation.run(server, input, caller);
   const turn = operation.turn?.(input, caller);
   const reply = await (turn ? inTurn(server, turn, work) : work());
-  if (hourlyLimit) await countCall(server, userId, usage, name);
+  if (hourlyLimit) await countCall(server, userId, usage, { name, hourlyLimit });
   return reply;
 }
 

@@ -23,18 +23,26 @@ export function scoreOf({ goal, children, faith, schools, interests }: Traits, k
  * viewer, or else anyone at all, so that an admirer cannot be told by standing out of order.
  */
 export function choosePage(candidates: Candidate[], random: () => number): Candidate[] {
-  const ranked = highestFirst(candidates, ({ score }) => score);
-  const others = ranked.splice(RANKED_CARDS);
-  const drawn = highestFirst(others, ({ likesViewer }) => Number(likesViewer) + random());
-  const wild = highestFirst(drawn.slice(0, WILD_CARDS), random);
+  const ranked = highest(RANKED_CARDS, candidates, ({ score }) => score);
+  const others = candidates.filter((candidate) => !ranked.includes(candidate));
+  const drawn = highest(WILD_CARDS, others, ({ likesViewer }) => Number(likesViewer) + random());
+  const wild = highest(WILD_CARDS, drawn, random);
   return chunks(ranked, RANKED_CARDS / WILD_CARDS).flatMap((run, index) =>
     run.concat(wild[index] ?? []),
   );
 }
 
-function highestFirst(candidates: Candidate[], measure: (candidate: Candidate) => number) {
-  return candidates
-    .map((candidate) => ({ candidate, value: measure(candidate) }))
-    .sort((a, b) => b.value - a.value)
-    .map(({ candidate }) => candidate);
+/** The highest first. A large city has too many candidates to sort them all. */
+function highest(
+  count: number,
+  candidates: Candidate[],
+  measure: (candidate: Candidate) => number,
+) {
+  let best: { candidate: Candidate; value: number }[] = [];
+  for (const candidate of candidates) {
+    const value = measure(candidate);
+    if (value <= (best[count - 1]?.value ?? -Infinity)) continue;
+    best = [...best, { candidate, value }].sort((a, b) => b.value - a.value).slice(0, count);
+  }
+  return best.map(({ candidate }) => candidate);
 }

@@ -9,7 +9,7 @@ import { operation } from '../core/operation';
 import type { Server } from '../core/server';
 import { photos, requireUploaded } from '../media/photos';
 import { notify } from '../notifications/notify';
-import { requireChat } from './access';
+import { requireChat, requirePartner } from './access';
 import { matches, messages } from './matches';
 
 /** A photo has one recipient, and with that one chat whose end hides it. */
@@ -27,11 +27,14 @@ export const send = operation({
   turn: ({ matchId }) => matchId,
   async run(server, { id, matchId, text, photo, prompt }, caller) {
     if (photo) await requireUploaded(server, caller.id, [photo.key], 'chat');
+    requirePartner(matchId, caller.id);
+    const ref = messages(server, matchId).doc(id);
 
     return server.db.runTransaction(async (transaction) => {
-      const { match, viewer, target } = await requireChat(server, transaction, matchId, caller.id);
-      const ref = messages(server, matchId).doc(id);
-      const [repeated] = await readAll(transaction, [ref]);
+      const [{ match, viewer, target }, [repeated]] = await Promise.all([
+        requireChat(server, transaction, matchId, caller.id),
+        readAll(transaction, [ref]),
+      ]);
       if (repeated)
         return repeated.fromId === caller.id ? { seq: repeated.seq } : refuse('malformed');
       if (photo) await addressPhoto(server, transaction, photo.key, target.id);

@@ -1,7 +1,9 @@
 import { isDeepStrictEqual } from 'node:util';
+import DataLoader from 'dataloader';
 import type {
   CollectionReference,
   DocumentReference,
+  DocumentSnapshot,
   PartialWithFieldValue,
   Query,
   QueryDocumentSnapshot,
@@ -33,12 +35,32 @@ type DataOf<Refs> = {
     : never;
 };
 
+const loaders = new WeakMap<Transaction, DataLoader<DocumentReference, DocumentSnapshot>>();
+
+/**
+ * A transaction holds every read back until its first is answered, so those asked for together are
+ * sent as one. Nothing is cached, since a retry reuses the object.
+ */
+function readWithin(transaction: Transaction, refs: readonly DocumentReference[]) {
+  const loader =
+    loaders.get(transaction) ??
+    new DataLoader((wanted) => transaction.getAll(...wanted), {
+      cache: false,
+      // Any later, and a read could follow the rollback and leave its locks behind.
+      batchScheduleFn: (send) => queueMicrotask(send),
+    });
+  loaders.set(transaction, loader);
+  return Promise.all(refs.map((ref) => loader.load(ref)));
+}
+
 /** Reads documents of any collections in one round trip. A missing one is undefined. */
 export async function readAll<const Refs extends readonly DocumentReference<unknown>[]>(
   reader: Transaction | Server['db'],
   refs: Refs,
 ): Promise<DataOf<Refs>> {
-  const snapshots = refs.length > 0 ? await (reader as Transaction).getAll(...refs) : [];
+  if (refs.length === 0) return [] as DataOf<Refs>;
+  const all = refs as readonly DocumentReference[];
+  const snapshots = await ('batch' in reader ? reader.getAll(...all) : readWithin(reader, all));
   return snapshots.map((snapshot) => snapshot.data()) as DataOf<Refs>;
 }
 

@@ -11,6 +11,11 @@ interface Rates {
 
 export const rates = collection<Rates>('rates');
 
+// A higher limit is counted in batches, which spares most swipes and messages a write.
+const MOST_WRITES_AN_HOUR = 200;
+
+let unwritten = { hour: 0, calls: new Map<string, number>() };
+
 const currentHour = (server: Server) => Math.floor(server.now() / HOUR);
 
 export function callsThisHour(server: Server, stored: Rates | undefined, name: string): number {
@@ -22,10 +27,16 @@ export async function countCall(
   server: Server,
   userId: string,
   stored: Rates | undefined,
-  name: string,
+  { name, hourlyLimit }: { name: string; hourlyLimit: number },
 ): Promise<void> {
-  const hour = currentHour(server);
-  const calls = { [name]: FieldValue.increment(1) };
+  const [hour, key] = [currentHour(server), `${userId} ${name}`];
+  if (unwritten.hour !== hour) unwritten = { hour, calls: new Map() };
+  const count = (unwritten.calls.get(key) ?? 0) + 1;
+  unwritten.calls.set(key, count);
+  if (count < hourlyLimit / MOST_WRITES_AN_HOUR) return;
+
+  unwritten.calls.delete(key);
+  const calls = { [name]: FieldValue.increment(count) };
   await rates(server)
     .doc(userId)
     .set({ hour, calls }, { merge: stored?.hour === hour });
