@@ -15,6 +15,7 @@ import { onSchedule } from 'firebase-functions/scheduler';
 import * as z from 'zod';
 import type { Answer } from '@/domain/envelope';
 import { Refusal } from '@/domain/errors';
+import { DAY, SECOND } from '@/domain/time';
 import { receiveStoreEvent } from './billing/events';
 import { requireValid } from './core/operation';
 import type { Server } from './core/server';
@@ -43,7 +44,7 @@ function connect(): Server {
   };
 }
 
-export const api = onCall<unknown, Promise<Answer>>(options, async ({ auth, data }) => {
+const callable = onCall<unknown, Promise<Answer>>(async ({ auth, data }) => {
   try {
     const { name, input } = requireValid(callSchema, data);
     const reply = await route(connect(), auth?.uid ?? null, name, input);
@@ -53,6 +54,12 @@ export const api = onCall<unknown, Promise<Answer>>(options, async ({ auth, data
     const { code, details } = error instanceof Refusal ? error : new Refusal('internal');
     return { now: Date.now(), refusal: { code, details } };
   }
+});
+
+// Left to itself, a callable makes a browser send a preflight before nearly every call.
+export const api = onRequest({ ...options, cors: false }, (request, response) => {
+  response.set('Access-Control-Max-Age', String(DAY / SECOND));
+  return callable(request, response);
 });
 
 export const storeEvents = onRequest(options, async ({ rawBody, headers }, response) => {
