@@ -5,4 +5,5 @@ export type Feed =
 /** `revisions/{feed}`: a counter with no content. */
 export interface Revision {
   count: number;
+  movedAt: number;
 }

@@ -7,5 +7,6 @@ const revisions = collection<Revision>('revisions');
 
 /** Tells every app that shows this feed to ask for it again. */
 export function bumpRevision(server: Server, writer: Writer, feed: Feed): void {
-  writer.set(revisions(server).doc(feed), { count: FieldValue.increment(1) }, { merge: true });
+  const moved = { count: FieldValue.increment(1), movedAt: server.now() };
+  writer.set(revisions(server).doc(feed), moved, { merge: true });
 }

@@ -1,13 +1,13 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 import type { LikesList, Tally } from '@/domain/likes/lists';
-import { refresh, useCall } from '@/hooks/server/useCall';
+import { recheck, refresh, useCall } from '@/hooks/server/useCall';
 import { usePages } from '@/hooks/server/usePages';
 import { t } from '@/i18n';
 import { latestAction, useSwipes } from '@/store/swipes';
 
-const refreshLikes = () => refresh('likes.count', 'likes.list');
+const LIKES_CALLS = ['likes.count', 'likes.list'] as const;
 
 export const useTally = (list: LikesList) => useCall('likes.count', { list }, { keep: 'recent' });
 
@@ -17,10 +17,12 @@ export const tallyLabel = ({ count, more }: Tally) =>
 /** Asks again each time the screen is opened, and once the swipes made on it are stored. */
 export function useFreshLikes(): void {
   const focused = useIsFocused();
-  const isDue = useSwipes(({ unsent }) => focused && unsent.length === 0);
+  const isSending = useSwipes(({ unsent }) => focused && unsent.length > 0);
+  const wasSending = useRef(false);
   useEffect(() => {
-    if (isDue) void refreshLikes();
-  }, [isDue]);
+    if (focused && !isSending) void (wasSending.current ? refresh : recheck)(...LIKES_CALLS);
+    wasSending.current = isSending;
+  }, [focused, isSending]);
 }
 
 /** A member who is answered leaves the list at once, ahead of the server. */
@@ -38,7 +40,7 @@ export function useLikesList(list: LikesList) {
   );
   async function onRefresh() {
     setRefreshing(true);
-    await refreshLikes();
+    await refresh(...LIKES_CALLS);
     setRefreshing(false);
   }
   return { query, cards, loadMore, pull: { refreshing, onRefresh } };

@@ -11,8 +11,8 @@ export interface ReceivedRequest extends DirectMessage {
   sender: Card;
 }
 
-/** The requests that await an answer, newest first and live, without those whose sender is hidden. */
-export function useRequests() {
+/** The requests that await an answer, newest first and live. It asks for nobody's card. */
+function useWaiting() {
   const { id } = useMe();
   const [limit, setLimit] = useState(CARDS_PER_CALL);
   const waiting = useLiveList<DirectMessage>(
@@ -28,33 +28,49 @@ export function useRequests() {
     },
     { keep: limit === CARDS_PER_CALL ? 'recent' : undefined, keepPrevious: true },
   );
-  const senders = useCards(waiting.data?.map(({ fromId }) => fromId) ?? []);
   const { query: chosen, preferences } = usePreferences();
-
-  const sorted: Record<'shown' | 'hidden', ReceivedRequest[]> = { shown: [], hidden: [] };
-  for (const request of waiting.data ?? []) {
-    const sender = senders.data?.get(request.fromId);
-    const isHidden = holdsHiddenWord(request.text, preferences.hiddenWords);
-    if (sender) sorted[isHidden ? 'hidden' : 'shown'].push({ ...request, sender });
-  }
-
-  const parts = [waiting, senders, chosen];
   return {
-    query: {
-      data: parts.every(({ data }) => data !== undefined) ? sorted : undefined,
-      error: parts.find(({ error }) => error)?.error ?? null,
-      isPaused: parts.some(({ isPaused }) => isPaused),
-      refetch: () => Promise.all(parts.map((part) => part.refetch())),
-    },
+    requests: waiting.data ?? [],
+    queries: [waiting, chosen],
+    isHidden: ({ text }: DirectMessage) => holdsHiddenWord(text, preferences.hiddenWords),
     loadMore() {
       if (waiting.data?.length === limit) setLimit(limit + CARDS_PER_CALL);
     },
   };
 }
 
-export const useRequestCount = () => useRequests().query.data?.shown.length ?? 0;
+const areLoaded = (queries: { data: unknown }[]) => queries.every(({ data }) => data !== undefined);
+
+/** The waiting requests with their senders, without those whose sender is hidden. */
+export function useRequests() {
+  const { requests, queries, isHidden, loadMore } = useWaiting();
+  const senders = useCards(requests.map(({ fromId }) => fromId));
+
+  const sorted: Record<'shown' | 'hidden', ReceivedRequest[]> = { shown: [], hidden: [] };
+  for (const request of requests) {
+    const sender = senders.data?.get(request.fromId);
+    if (sender) sorted[isHidden(request) ? 'hidden' : 'shown'].push({ ...request, sender });
+  }
+
+  const parts = [...queries, senders];
+  return {
+    query: {
+      data: areLoaded(parts) ? sorted : undefined,
+      error: parts.find(({ error }) => error)?.error ?? null,
+      isPaused: parts.some(({ isPaused }) => isPaused),
+      refetch: () => Promise.all(parts.map((part) => part.refetch())),
+    },
+    loadMore,
+  };
+}
+
+export function useRequestCount(): number {
+  const { requests, queries, isHidden } = useWaiting();
+  return areLoaded(queries) ? requests.filter((request) => !isHidden(request)).length : 0;
+}
 
 export function useRequestFrom(senderId: string): ReceivedRequest | undefined {
-  const { shown = [], hidden = [] } = useRequests().query.data ?? {};
-  return [...shown, ...hidden].find(({ fromId }) => fromId === senderId);
+  const request = useWaiting().requests.find(({ fromId }) => fromId === senderId);
+  const sender = useCards(request ? [senderId] : []).data?.get(senderId);
+  return request && sender && { ...request, sender };
 }

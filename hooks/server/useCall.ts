@@ -24,13 +24,22 @@ export function useCall<Name extends OperationName>(
   });
 }
 
+/** For a screen that opens: like `refresh`, but a call that is already on its way will do. */
+export async function recheck(...names: OperationName[]): Promise<void> {
+  await Promise.all(
+    names.map((name) =>
+      queryClient.invalidateQueries({ queryKey: [name] }, { cancelRefetch: false }),
+    ),
+  );
+}
+
 async function invalidate(name: OperationName): Promise<void> {
   const queryKey = [name];
   // React Query joins a first load instead of restarting it, and its reply may predate the change.
   const isFirstLoad =
     queryClient.isFetching({ queryKey, predicate: ({ state }) => state.data === undefined }) > 0;
   await queryClient.invalidateQueries({ queryKey });
-  if (isFirstLoad) await queryClient.invalidateQueries({ queryKey }, { cancelRefetch: false });
+  if (isFirstLoad) await recheck(name);
 }
 
 /** Marks these operations' replies as out of date, and asks again for those on screen. */
