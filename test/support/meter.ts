@@ -17,22 +17,27 @@ for (const method of [
     const response = send.call(this, request, ...rest);
     const meter = meters.getStore();
     if (!meter) return response;
-    meter.trips += 1;
     meter.writes += request.writes?.length ?? 0;
     meter.reads += request.documents?.length ?? (method.startsWith('run') ? 1 : 0);
-    if (method === 'runQuery') {
-      let found = 0;
-      const emit = response.emit;
-      response.emit = function (event, ...values) {
-        if (event === 'data' && values[0].document && ++found > 1) meter.reads += 1;
-        return emit.call(this, event, ...values);
-      };
-    }
+
+    const trip = meter.trips + 1;
+    const answered = () => (meter.trips = Math.max(meter.trips, trip));
+    if (!response.emit) return response.finally(answered);
+    let found = 0;
+    const emit = response.emit;
+    response.emit = function (event, ...values) {
+      if (event === 'data') answered();
+      if (event === 'data' && values[0].document && ++found > 1) meter.reads += 1;
+      return emit.call(this, event, ...values);
+    };
     return response;
   };
 }
 
-/** Runs `work`, and tells what it cost in Firestore reads, writes and round trips. */
+/**
+ * Runs `work`, and tells what it cost in Firestore reads, writes and round trips. Requests that
+ * travel side by side make one round trip.
+ */
 export async function metered<Result>(work: () => Promise<Result>) {
   const meter = { reads: 0, writes: 0, trips: 0 };
   const result = await meters.run(meter, work);
