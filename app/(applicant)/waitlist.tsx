@@ -2,7 +2,7 @@ import { Redirect, router } from 'expo-router';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { EnableNotificationsRow } from '@/components/notifications/EnableNotificationsRow';
 import { SettingsButton } from '@/components/profile/SettingsButton';
-import { SelfieRow } from '@/components/selfie/SelfieRow';
+import { TrustRows } from '@/components/profile/TrustRows';
 import { ArrivalChoices } from '@/components/status/ArrivalChoices';
 import { CommitteeNote } from '@/components/status/CommitteeNote';
 import { ConsoleLink } from '@/components/status/ConsoleLink';
@@ -11,10 +11,8 @@ import { StatusTimeline } from '@/components/status/StatusTimeline';
 import { StrengthMeter } from '@/components/strength/StrengthMeter';
 import { Button } from '@/components/ui/Button';
 import { Header } from '@/components/ui/Header';
-import { ListGroup } from '@/components/ui/ListGroup';
 import { Logo } from '@/components/ui/Logo';
 import { Screen } from '@/components/ui/Screen';
-import { InvitationRow } from '@/components/vouching/InvitationRow';
 import { useMe } from '@/hooks/session/useMe';
 import { t } from '@/i18n';
 
@@ -44,11 +42,9 @@ export default function Status() {
       <CommitteeNote />
       <StatusTimeline />
       <StrengthMeter />
-      <ListGroup>
+      <TrustRows>
         <EnableNotificationsRow />
-        <SelfieRow />
-        <InvitationRow />
-      </ListGroup>
+      </TrustRows>
       <ArrivalChoices />
       <ConsoleLink />
     </Screen>

@@ -4,11 +4,10 @@ import HandFist from 'lucide-react-native/icons/hand-fist';
 import Pointer from 'lucide-react-native/icons/pointer';
 import ThumbsUp from 'lucide-react-native/icons/thumbs-up';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Circle, Ellipse, Path } from 'react-native-svg';
+import Svg, { Circle, Path } from 'react-native-svg';
 import { Arch } from '@/components/ui/Arch';
-import { IconTile } from '@/components/ui/IconTile';
-import { ThemeScope } from '@/components/ui/ThemeScope';
-import { themes } from '@/constants/theme';
+import { Icon } from '@/components/ui/Icon';
+import { radius, themes } from '@/constants/theme';
 import type { Pose } from '@/domain/selfie/check';
 
 /** Where the hand goes on a figure that is 100 wide and 125 tall, and its turn in degrees. */
@@ -22,37 +21,51 @@ const HANDS: Record<Pose, { icon: LucideIcon; x: number; y: number; turn?: numbe
   chin: { icon: Pointer, x: 52, y: 91 },
   heart: { icon: Hand, x: 63, y: 108, turn: 45 },
 };
-const HAND_SIZE = 28;
+const HAND_SIZE = 26;
 const { light, dark, plum } = themes;
 
 export function PoseFigure({ pose, width }: { pose: Pose; width: number }) {
   const { icon, x, y, turn = 0 } = HANDS[pose];
   const size = (width * HAND_SIZE) / 100;
-  const place = { left: `${x}%`, top: `${y / 1.25}%`, margin: -size / 2 } as const;
+  const place = { left: `${x}%`, top: `${y / 1.25}%`, margin: -size / 2, width: size } as const;
   return (
     <Arch aria-hidden width={width} height={width * 1.25}>
       <Svg width="100%" height="100%" viewBox="0 0 100 125" preserveAspectRatio="xMidYMid slice">
-        <Path d="M0 0h100v125H0z" fill={dark.colors.accentTint} />
-        <Circle cx={50} cy={47} r={27} fill={plum.colors.background} />
-        <Path d="M10 125c0-24 14-35 40-35s40 11 40 35z" fill={light.colors.primary} />
-        <Path d="M42 74h16v17a8 7 0 0 1-16 0z" fill={plum.colors.borderStrong} />
-        <Ellipse cx={50} cy={61} rx={20.5} ry={5} fill={plum.colors.borderStrong} />
-        <Ellipse cx={50} cy={60} rx={17} ry={21} fill={dark.colors.accent} />
-        <Path
-          d="M43.5 57v2M56.5 57v2M44 68q6 5 12 0"
-          fill="none"
+        <Path d="M0 0h100v125H0z" fill={dark.colors.accent} />
+        <Circle cx={50} cy={55} r={41} fill={light.colors.accentTint} opacity={0.45} />
+        <Circle
+          cx={50}
+          cy={45}
+          r={22}
+          fill={plum.colors.background}
           stroke={plum.colors.background}
-          strokeWidth={2}
+          strokeWidth={9}
           strokeLinecap="round"
+          strokeDasharray="0.1 6.8"
         />
+        <Path
+          d="M12 125c0-20 4-27 14-30l16-6h16l16 6c10 3 14 10 14 30z"
+          fill={light.colors.primary}
+        />
+        <Path d="M43 74h14l1 15c-3 8-13 8-16 0z" fill={plum.colors.surfaceAlt} />
+        <Circle cx={33.5} cy={61} r={4} fill={plum.colors.surfaceAlt} />
+        <Circle cx={66.5} cy={61} r={4} fill={plum.colors.surfaceAlt} />
+        <Path d="M34 55c0-20 32-20 32 0 0 16-7 26-16 26S34 71 34 55z" fill={plum.colors.border} />
       </Svg>
       <View style={[styles.hand, place, { transform: [{ rotate: `${turn}deg` }] }]}>
-        <ThemeScope name="plum">
-          <IconTile round icon={icon} tone="primary" size={size} />
-        </ThemeScope>
+        <Icon icon={icon} size={size * 0.66} color={plum.colors.onPrimary} />
       </View>
     </Arch>
   );
 }
 
-const styles = StyleSheet.create({ hand: { position: 'absolute' } });
+const styles = StyleSheet.create({
+  hand: {
+    position: 'absolute',
+    aspectRatio: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.pill,
+    backgroundColor: plum.colors.primary,
+  },
+});

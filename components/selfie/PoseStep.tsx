@@ -20,23 +20,15 @@ const WIDEST_PICTURE = 250;
 
 export function PoseStep({ header, check }: { header: ReactNode; check: SelfieCheck }) {
   const { uri, take, sending } = useSelfie();
+  const isSending = sending.isPending || sending.isSuccess;
   const count = minutesLeft(check, useNow());
   const width = Math.min(WIDEST_PICTURE, useWindowDimensions().height * 0.29);
 
   const footer = uri ? (
     <>
       <FieldError message={sending.error && messageOf(sending.error)} />
-      <Button
-        label={t('selfie.send')}
-        loading={sending.isPending}
-        onPress={() => sending.mutate(uri)}
-      />
-      <Button
-        variant="ghost"
-        label={t('selfie.retake')}
-        disabled={sending.isPending}
-        onPress={take}
-      />
+      <Button label={t('selfie.send')} loading={isSending} onPress={() => sending.mutate(uri)} />
+      <Button variant="ghost" label={t('selfie.retake')} disabled={isSending} onPress={take} />
     </>
   ) : (
     <Button icon={Camera} label={t('selfie.take')} onPress={take} />

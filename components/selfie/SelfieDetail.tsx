@@ -33,7 +33,7 @@ export function SelfieDetail({ person }: { person: SelfieCase }) {
       footer={isOwn ? <Banner message={t('errors.ownCase')} /> : <SelfieDecision person={person} />}
     >
       <Card style={styles.pose}>
-        <PoseFigure pose={pose} width={84} />
+        <PoseFigure pose={pose} width={72} />
         <View style={styles.words}>
           <Text variant="overline" tone="accent">
             {t('selfie.review.asked')}
@@ -73,5 +73,5 @@ const styles = StyleSheet.create({
   words: { flex: 1, gap: space.xs },
   sides: { flexDirection: 'row', flexWrap: 'wrap', gap: space.lg },
   side: { flexGrow: 1, flexBasis: 260, gap: space.sm },
-  selfie: { width: '100%', aspectRatio: 4 / 5, borderRadius: radius.md },
+  selfie: { width: '100%', aspectRatio: 3 / 4, borderRadius: radius.md },
 });

@@ -39,7 +39,7 @@ export const text = {
     action: 'Done',
   },
   promises: {
-    person: 'A person checks it, never face recognition',
+    person: 'A person checks it, not software',
     unseen: 'Members never see it',
     deleted: 'We delete it once it’s checked',
   },
@@ -69,8 +69,7 @@ export const text = {
     selfieOf: '{{name}}’s selfie',
     asked: 'We asked',
     photos: 'Profile photos',
-    guide:
-      'Verify only if the pose is right and every photo shows this person. Either way, the selfie is deleted.',
+    guide: 'Verify only if the pose is right and every photo shows this person.',
     approve: 'Verify',
     approved: '{{name}} is verified.',
     refuse: 'Ask for another',

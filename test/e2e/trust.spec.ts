@@ -24,7 +24,7 @@ test('a selfie is refused with a reason, taken again, and earns the badge', asyn
   people,
   openAs,
 }) => {
-  const member = await people.createMember({ face: 'woman-07' });
+  const member = await people.createMember({ firstName: 'Thema', face: 'woman-07' });
   const page = await openAs(member, { path: '/selfie' });
   await press(page, 'Show my pose');
   const pose = await takeSelfie(page);
@@ -32,16 +32,17 @@ test('a selfie is refused with a reason, taken again, and earns the badge', asyn
   const path = `/console/selfies?id=${member.id}`;
   const desk = await openAs(await people.createStaff(), { path, viewport: DESK });
   await expect(desk.getByText(pose)).toBeVisible();
-  await expect(desk.getByRole('img', { name: 'Imani’s selfie' })).toBeVisible();
+  await expect(desk.getByRole('img', { name: 'Thema’s selfie' })).toBeVisible();
   await press(desk, 'Ask for another');
   await desk.getByRole('checkbox', { name: 'Face unclear' }).click();
   await press(desk, 'Ask for another');
 
   await expect(page.getByText(/^We couldn’t see your face clearly/)).toBeVisible();
+  await expect(desk.getByRole('button', { name: /^Thema, \d/ })).toHaveCount(0);
   await press(page, 'Show a new pose');
   await takeSelfie(page);
-  await press(desk, /^Imani, \d/);
-  await expect(desk.getByRole('img', { name: 'Imani’s selfie' })).toBeVisible();
+  await press(desk, /^Thema, \d/);
+  await expect(desk.getByRole('img', { name: 'Thema’s selfie' })).toBeVisible();
   await press(desk, /^Verify/);
   await expect(page.getByRole('heading', { name: 'You’re verified' })).toBeVisible();
 

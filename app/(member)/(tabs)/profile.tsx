@@ -3,16 +3,14 @@ import { ProfileSections } from '@/components/profile/ProfileSections';
 import { ProfileSummary, SUMMARY_AVATAR } from '@/components/profile/ProfileSummary';
 import { Refusals } from '@/components/profile/Refusals';
 import { SettingsButton } from '@/components/profile/SettingsButton';
-import { SelfieRow } from '@/components/selfie/SelfieRow';
+import { TrustRows } from '@/components/profile/TrustRows';
 import { ConsoleLink } from '@/components/status/ConsoleLink';
 import { StrengthMeter } from '@/components/strength/StrengthMeter';
 import { Header } from '@/components/ui/Header';
-import { ListGroup } from '@/components/ui/ListGroup';
 import { QueryState } from '@/components/ui/QueryState';
 import { Screen } from '@/components/ui/Screen';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { SkeletonRows } from '@/components/ui/SkeletonRows';
-import { InvitationRow } from '@/components/vouching/InvitationRow';
 import { answersOf } from '@/domain/application/draft';
 import { asProposed } from '@/domain/profile/changes';
 import { useMyProfile } from '@/hooks/session/useMyProfile';
@@ -39,10 +37,7 @@ export default function ProfileTab() {
               <ProfileSummary />
               <Refusals profile={profile} />
               <StrengthMeter />
-              <ListGroup>
-                <SelfieRow />
-                <InvitationRow />
-              </ListGroup>
+              <TrustRows />
               <ConsoleLink />
               <ProfileSections
                 answers={answersOf(asProposed(profile))}
