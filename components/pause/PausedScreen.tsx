@@ -25,7 +25,7 @@ export function PausedScreen({ tab }: { tab: 'discover' | 'likes' }) {
     <Screen scroll header={<Header title={t(`common.tabs.${tab}`)} />}>
       <View style={styles.rest}>
         <Arch width={132} height={168}>
-          <View style={styles.faded}>{photo && <Photo photo={photo} />}</View>
+          {photo && <Photo photo={photo} />}
         </Arch>
         <Pill tone="gold" icon={Pause} label={t('pause.label')} />
         <Text role="heading" aria-level={2} variant="title" align="center">
@@ -47,7 +47,6 @@ export function PausedScreen({ tab }: { tab: 'discover' | 'likes' }) {
 
 const styles = StyleSheet.create({
   rest: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: space.md },
-  faded: { flex: 1, opacity: 0.55 },
   words: { maxWidth: 300 },
   action: { minWidth: 200, maxWidth: '100%', marginTop: space.md },
 });

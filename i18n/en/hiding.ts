@@ -23,8 +23,10 @@ export const text = {
     all: 'Remove all',
     title_one: 'Remove this number?',
     title_other: 'Remove all {{count}} numbers?',
-    message_one: 'If its owner is a member, they may see you again.',
-    message_other: 'If their owners are members, they may see you again.',
+    message_one:
+      'If its owner is a member, they may see you again, with any like or message you sent.',
+    message_other:
+      'If their owners are members, they may see you again, with any like or message you sent.',
     action: 'Remove',
   },
   elsewhere_one:

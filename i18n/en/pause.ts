@@ -1,6 +1,6 @@
 export const text = {
   member: { title: 'Pause my profile', subtitle: 'Leave Discover and keep your chats' },
-  applicant: { title: 'Start paused', subtitle: 'Stay out of Discover until you’re ready' },
+  applicant: { title: 'Start paused', subtitle: 'Stay unseen until you’re ready' },
   onLapse: { title: 'Pause if VIP ends', subtitle: 'So you’re never seen by surprise' },
   label: 'Paused',
   title: 'Take your time',

@@ -40,6 +40,20 @@ const VIEWERS = {
     await block(hidden, viewer);
     return viewer;
   },
+  async 'someone she liked before she paused'({ createMember, swipe }, hidden) {
+    const viewer = await createMember({ tier: 'vip' });
+    await swipe(hidden, viewer, 'like');
+    await hidden.call('pause.set', { on: true });
+    return viewer;
+  },
+  async 'someone she knows'({ createMember, swipe }, hidden) {
+    const phone = '+17135550188';
+    await hidden.call('hiding.add', { phones: [phone] });
+    const viewer = await createMember({ tier: 'vip', phone });
+    await swipe(hidden, viewer, 'like');
+    await hidden.call('requests.send', { id: randomUUID(), toId: viewer.id, text: 'Hello' });
+    return viewer;
+  },
   async 'an applicant'({ createApplicant }, hidden) {
     const viewer = await createApplicant();
     await vouch(hidden, viewer, VOUCHED_WORDS);

@@ -3,6 +3,7 @@ import { distanceBetween } from 'geofire-common';
 import moment from 'moment';
 import { expect, test } from 'vitest';
 import { DEFAULT_FILTERS } from '@/domain/discover/filters';
+import { numberKeyOf } from '@/domain/hiding/keys';
 import { FAMILY_PLANS, GOALS } from '@/domain/intentions/intentions';
 import { rebuild } from '@/functions/discover/rebuild';
 import { changeMember } from '@/functions/members/save';
@@ -13,7 +14,22 @@ import { createTestServer, dumpDatabase, NOON } from '../support/server';
 
 const EVERYONE = ['woman', 'man', 'nonbinary'];
 
-function suits({ profile: viewer }, { user, profile: other }, filters) {
+/** Some members pause or hide, from this viewer or from someone else. */
+function withCover(member, random, viewer) {
+  const lapsed = { tier: 'vip', expiresAt: NOON };
+  const { user, ...rest } = random.pick([
+    { isAway: true, user: { pausedBy: 'choice' } },
+    { isAway: true, user: { incognito: true, pauseOnLapse: true }, entitlement: lapsed },
+    { isAway: true, user: { hiddenNumbers: [numberKeyOf(viewer.user.identityKey)] } },
+    { user: { hiddenNumbers: [viewer.user.identityKey.slice(0, 4).padEnd(16, '0')] } },
+    { user: { incognito: true }, entitlement: lapsed },
+    ...Array(10).fill({}),
+  ]);
+  return { ...member, ...rest, user: { ...member.user, ...user } };
+}
+
+function suits({ profile: viewer }, { user, profile: other, isAway }, filters) {
+  if (isAway) return false;
   const { ageMin, ageMax, maxKm, onlyGoals, onlyChildren, onlyVerified } = filters;
   if (onlyGoals.length > 0 && !onlyGoals.includes(other.intentions.goal)) return false;
   if (onlyChildren.length > 0 && !onlyChildren.includes(other.intentions.children)) return false;
@@ -73,7 +89,7 @@ test.each([
           interestedIn: ['man', 'nonbinary'],
         });
         const others = Array.from({ length: 200 }, () =>
-          inventMember(random, { around, spread: 2.5 }),
+          withCover(inventMember(random, { around, spread: 2.5 }), random, viewer),
         );
         await storeCrowd(server, [viewer, ...others], (member) => member === viewer);
         const call = peopleOn(server).callAs(viewer.user.id);
@@ -159,9 +175,10 @@ test('a stale roster shows nobody who is hidden, and a rebuild restores everythi
     await createMember(),
   ];
   await swipe(viewer, liked, 'like');
+  await liked.call('hiding.add', { phones: [hidden.phone] });
   const derived = async () =>
     Object.entries(await dumpDatabase(server)).filter(([path]) =>
-      /^(listings|rosters|seen|users)\//.test(path),
+      /^(hiders|listings|rosters|seen|users)\//.test(path),
     );
   const before = await derived();
 
@@ -169,7 +186,9 @@ test('a stale roster shows nobody who is hidden, and a rebuild restores everythi
   expect((await viewer.call('discover.page', { filters: DEFAULT_FILTERS })).cards).toEqual([]);
 
   await Promise.all(
-    ['rosters', 'seen'].map((name) => server.db.recursiveDelete(server.db.collection(name))),
+    ['hiders', 'rosters', 'seen'].map((name) =>
+      server.db.recursiveDelete(server.db.collection(name)),
+    ),
   );
   await server.db.doc('listings/stray').set({});
   await rebuild(server);

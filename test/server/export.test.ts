@@ -16,6 +16,9 @@ test('an export fills every file, and has all that the member wrote, with her ph
   expect(photoKeys.sort()).toEqual(
     [...her.profile.photoKeys, photos.inReview, photos.sent, photos.selfie].sort(),
   );
+  expect(files.account).toMatchObject([
+    { pausedBy: 'choice', pauseOnLapse: true, hiddenNumbers: Array(2).fill(expect.any(String)) },
+  ]);
   expect(calls).toBe(1);
 });
 

@@ -1,17 +1,23 @@
 import { expect, test } from 'vitest';
 import { DEFAULT_FILTERS } from '@/domain/discover/filters';
 import { Refusal } from '@/domain/errors';
+import { numberKeyOf } from '@/domain/hiding/keys';
 import { MINUTE, SECOND } from '@/domain/time';
+import { readQuery } from '@/functions/core/firestore';
+import { runDueJobs } from '@/functions/jobs/runner';
+import { directMessages } from '@/functions/pairs/collections';
+import { phoneKey } from '@/functions/signIn/accounts';
 import { seededRandom } from '../support/crowd';
 import { peopleOn } from '../support/people';
 import { createTestServer } from '../support/server';
 import { createModel } from '../support/visibilityModel';
 
 const SEED = Number(process.env.AKOMA_SEED ?? 5);
-const STEPS = 140;
+const STEPS = 170;
 const EVERYONE = [0, 1, 2, 3, 4, 5, 6];
+const UNDOES = { unblock: 'blocks', removeNumber: 'hides from' };
 
-test('after random likes, passes, rewinds, requests, blocks, incognito switches and lapses, who sees whom agrees with a plain model', async () => {
+test('after random likes, passes, rewinds, requests, blocks, incognito switches, lapses, pauses and hidden numbers, who sees whom agrees with a plain model', async () => {
   const server = createTestServer();
   const { createMember, grantPlan, swipe } = peopleOn(server);
   const members = [];
@@ -31,19 +37,28 @@ test('after random likes, passes, rewinds, requests, blocks, incognito switches 
     // The plan then runs out by the clock alone, with nothing written.
     lapse: (a) => grantPlan(a, 'vip', server.now() + SECOND),
     buy: (a) => grantPlan(a, 'vip'),
+    pause: (a) => a.call('pause.set', { on: true }),
+    resume: (a) => a.call('pause.set', { on: false }),
+    pauseOnLapse: (a) => a.call('pause.setOnLapse', { on: true }),
+    addNumber: (a, b) => a.call('hiding.add', { phones: [b.phone] }),
+    removeNumber: (a, b) =>
+      a.call('hiding.remove', { keys: [numberKeyOf(phoneKey(server, b.phone))] }),
   };
 
   async function outlookOf(a: number) {
-    const { call } = members[a];
+    const { id: toId, call } = members[a];
     const others = members.filter((_, b) => b !== a);
-    const [cards, urls, page, likesYou, secondChance] = await Promise.all([
+    const [cards, urls, page, likesYou, secondChance, received, sealed] = await Promise.all([
       call('members.cards', { ids: others.map(({ id }) => id) }),
       call('media.urls', { keys: others.map(({ profile }) => profile.photoKeys[0]) }),
       call('discover.page', { filters: DEFAULT_FILTERS }),
       call('likes.count', { list: 'likesYou' }),
       call('likes.count', { list: 'secondChance' }),
+      readQuery(directMessages(server).where('toId', '==', toId)),
+      call('safety.pastRequests', {}),
     ]);
     const whose = (found) => EVERYONE.filter((b) => found.some(({ id }) => id === members[b].id));
+    const readable = received.filter(({ status, withheld }) => status === 'pending' && !withheld);
     return {
       profiles: whose(cards),
       photos: EVERYONE.filter((b) =>
@@ -52,12 +67,15 @@ test('after random likes, passes, rewinds, requests, blocks, incognito switches 
       deck: whose(page.cards),
       likesYou: likesYou.count,
       secondChance: secondChance.count,
+      requests: whose(readable.map(({ fromId }) => ({ id: fromId }))),
+      sealed: sealed.items.length,
     };
   }
 
   const model = createModel(EVERYONE);
   const random = seededRandom(SEED);
-  const lots = [...Object.keys(real), 'like', 'like', 'like', 'pass', 'request', 'rewind', 'hide'];
+  const often = 'like like like pass request request rewind hide resume resume'.split(' ');
+  const lots = [...Object.keys(real), ...often];
   const made = new Set();
   const story = [];
   const expectAgreement = async (viewers: number[]) =>
@@ -70,8 +88,8 @@ test('after random likes, passes, rewinds, requests, blocks, incognito switches 
     const others = EVERYONE.filter((other) => other !== a);
     // An answer goes to someone whom it concerns, when there is anyone.
     const concerned = others.filter((other) =>
-      move === 'unblock'
-        ? model.is(a, 'blocks', other)
+      move in UNDOES
+        ? model.is(a, UNDOES[move], other)
         : ['accept', 'decline'].includes(move) && model.is(other, 'wrote to', a),
     );
     const undone = move === 'rewind' ? model.lastSwipeOf(a) : undefined;
@@ -86,6 +104,8 @@ test('after random likes, passes, rewinds, requests, blocks, incognito switches 
     expect(allowed, story.join(', ')).toBe(model.moves[move](a, b, id));
     if (allowed) made.add(move);
     server.clock.now += MINUTE;
+    model.sortRequests();
+    await runDueJobs(server);
     await expectAgreement([a, b]);
   }
   await expectAgreement(EVERYONE);

@@ -9,6 +9,7 @@ import type { Profile } from '@/domain/profile/profile';
 import type { Server } from '@/functions/core/server';
 import { layOutMembers } from '@/functions/discover/rebuild';
 import { rosters } from '@/functions/discover/rosters';
+import { hiders, layOutHiders } from '@/functions/hiding/hiders';
 import { listings, profiles, users } from '@/functions/members/collections';
 import { SAMPLE_FORM } from './samples';
 
@@ -118,6 +119,7 @@ export async function storeCrowd(server: Server, members: Member[], acts = (_: M
   const layout = layOutMembers(members);
   const documents = [
     ...[...layout.rosters].map(([id, roster]) => [rosters(server).doc(id), roster]),
+    ...[...layOutHiders(layout.listings)].map(([id, bucket]) => [hiders(server).doc(id), bucket]),
     ...layout.listings.map((listing) => [listings(server).doc(listing.id), listing]),
     ...members.filter(acts).flatMap(({ user, profile }) => [
       [users(server).doc(user.id), { ...user, rosterIds: layout.rosterIds.get(user.id) }],

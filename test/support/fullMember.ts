@@ -116,6 +116,11 @@ export async function createFullMember() {
   await replyTo(her, theirs, `${HERS} whispers`);
   await her.call('lounge.mute', { postId: theirs });
 
+  // Hiding and pause.
+  await her.call('hiding.add', { phones: [admirer.phone, '+17135550188'] });
+  await her.call('pause.setOnLapse', { on: true });
+  await her.call('pause.set', { on: true });
+
   // The committee's work.
   await changeRole(server, her.id, { role: 'reviewer' });
   const applicant = await people.createApplicant({ firstName: 'Adaeze' });

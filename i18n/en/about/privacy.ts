@@ -52,7 +52,7 @@ export const privacy: Article = ({ name, email }) => ({
       points: [
         [
           'Members',
-          'see your profile, with your age, city and a rounded distance. They never see your number, birthdate or position. Deluxe and VIP members can see that you liked them.',
+          'see your profile, with your age, city and a rounded distance. They never see your number, birthdate or position. Deluxe and VIP members can see that you liked them. A match who shares a date sends a friend your first name, age, job and city.',
         ],
         [
           'The committee',
