@@ -3,7 +3,7 @@ import Heart from 'lucide-react-native/icons/heart';
 import { StyleSheet, View } from 'react-native';
 import { Photo } from '@/components/media/Photo';
 import { PhotoCaption } from '@/components/member/PhotoCaption';
-import { VerifiedBadge } from '@/components/selfie/VerifiedBadge';
+import { VerifiedMark } from '@/components/selfie/VerifiedBadge';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
@@ -30,7 +30,7 @@ export function MemberTile({ card, list, onLike }: MemberTileProps) {
       >
         {photo && <Photo photo={photo} />}
       </Touchable>
-      {card.verified && <VerifiedBadge style={styles.badge} />}
+      {card.verified && <VerifiedMark />}
       <PhotoCaption style={styles.caption}>
         <Text
           variant="heading"
@@ -60,7 +60,6 @@ export function MemberTile({ card, list, onLike }: MemberTileProps) {
 const styles = StyleSheet.create({
   tile: { flex: 1, overflow: 'hidden', borderRadius: radius.md },
   photo: { ...StyleSheet.absoluteFillObject, borderRadius: radius.md, outlineOffset: -4 },
-  badge: { margin: space.sm },
   caption: { gap: 0, padding: space.md, paddingTop: space.xxl, pointerEvents: 'none' },
   name: { fontSize: 17, lineHeight: 21 },
   like: { ...shadows.raised, position: 'absolute', top: 6, right: 6 },

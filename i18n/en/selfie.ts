@@ -1,7 +1,7 @@
 export const text = {
   title: 'Selfie check',
   badge: 'Verified',
-  meaning: 'Verified by the committee with a selfie',
+  meaning: 'Verified with a selfie',
   start: {
     row: 'Get verified',
     hint: 'One selfie, seen only by the committee',
