@@ -1,7 +1,7 @@
 const expo = require('eslint-config-expo/flat');
 const { defineConfig, globalIgnores } = require('eslint/config');
 
-const SCREENS = ['app', 'components', 'constants', 'hooks', 'store'];
+const SCREENS = ['app', 'components', 'constants', 'hooks', 'screens', 'store'];
 const APP = [...SCREENS, 'services'];
 
 const inFolders = (folders) => `^(@/|(\\.\\./)+)(${folders.join('|')})/`;

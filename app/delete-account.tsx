@@ -1,15 +1,3 @@
-import { useFocusEffect } from 'expo-router';
-import { ConfirmDeletion } from '@/components/account/ConfirmDeletion';
-import { Farewell } from '@/components/account/Farewell';
-import { SignInToDelete } from '@/components/account/SignInToDelete';
-import { useVisitor } from '@/hooks/session/useMe';
-import { forgetReturn, useDeletion } from '@/store/deletion';
+import { routeTo } from '@/components/shell/routeTo';
 
-export default function DeleteAccount() {
-  const me = useVisitor();
-  const farewell = useDeletion((deletion) => deletion.farewell);
-  useFocusEffect(forgetReturn);
-
-  if (me) return <ConfirmDeletion />;
-  return farewell ? <Farewell {...farewell} /> : <SignInToDelete />;
-}
+export default routeTo('DeleteAccountScreen');

@@ -1,7 +1,3 @@
-import { IntentionsEditor } from '@/components/intentions/IntentionsEditor';
-import { IntentionsFields } from '@/components/intentions/IntentionsFields';
-import { t } from '@/i18n';
+import { routeTo } from '@/components/shell/routeTo';
 
-export default function IntentionsScreen() {
-  return <IntentionsEditor title={t('intentions.title')} Fields={IntentionsFields} />;
-}
+export default routeTo('IntentionsScreen');

@@ -1,13 +1,3 @@
-import { IntentionsEditor } from '@/components/intentions/IntentionsEditor';
-import { InterestsFields, InterestsTally } from '@/components/intentions/InterestsFields';
-import { t } from '@/i18n';
+import { routeTo } from '@/components/shell/routeTo';
 
-export default function InterestsScreen() {
-  return (
-    <IntentionsEditor
-      title={t('intentions.interests.title')}
-      Fields={InterestsFields}
-      Tally={InterestsTally}
-    />
-  );
-}
+export default routeTo('InterestsScreen');

@@ -1,10 +1,3 @@
-import { useLocalSearchParams } from 'expo-router';
-import { Paywall } from '@/components/billing/Paywall';
-import { PAYWALL_REASONS } from '@/domain/billing/paywall';
-import { usePaywallExit } from '@/hooks/billing/usePaywallExit';
+import { routeTo } from '@/components/shell/routeTo';
 
-export default function PaywallScreen() {
-  const params = useLocalSearchParams();
-  const reason = PAYWALL_REASONS.find((known) => known === params.reason) ?? 'upgrade';
-  return <Paywall reason={reason} onClose={usePaywallExit(reason)} />;
-}
+export default routeTo('PaywallScreen');

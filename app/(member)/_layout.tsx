@@ -1,15 +1,3 @@
-import { ChatUpkeep } from '@/components/chat/ChatUpkeep';
-import { MatchCelebration } from '@/components/discover/MatchCelebration';
-import { CommitteeNotices } from '@/components/moderation/CommitteeNotices';
-import { PlainStack } from '@/components/shell/PlainStack';
+import { routeTo } from '@/components/shell/routeTo';
 
-export default function MemberLayout() {
-  return (
-    <>
-      <PlainStack />
-      <MatchCelebration />
-      <CommitteeNotices />
-      <ChatUpkeep />
-    </>
-  );
-}
+export default routeTo('MemberLayout');

@@ -1,7 +1,3 @@
-import { Redirect } from 'expo-router';
-import { useSections } from '@/hooks/console/useSections';
+import { routeTo } from '@/components/shell/routeTo';
 
-export default function ConsoleHome() {
-  const [first] = useSections().sections;
-  return first ? <Redirect href={`/console/${first.name}`} /> : null;
-}
+export default routeTo('ConsoleHomeScreen');

@@ -3,7 +3,7 @@ import { useStoreTransactions } from '@/hooks/billing/useStoreTransactions';
 import { useOwnDocument } from '@/hooks/session/useMe';
 
 /** Follows a member's plan on every screen. */
-export default function PlanWatcher() {
+export function PlanWatcher() {
   useStoreTransactions();
   // The copy on the device may be from before a renewal, and must raise no false alarm.
   const { isFetchedAfterMount, isError } = useOwnDocument('entitlements');

@@ -1,18 +1,17 @@
 import { Stack } from 'expo-router';
-import { lazy, Suspense } from 'react';
 import { STACK_OPTIONS } from '@/components/shell/PlainStack';
 import { hasAccess, type Access } from '@/domain/member/access';
 import { isClosed } from '@/domain/member/status';
 import { useVisitor } from '@/hooks/session/useMe';
 import { useTimeZoneSync } from '@/hooks/session/useTimeZoneSync';
-
-const PlanWatcher = lazy(() => import('@/components/billing/PlanWatcher'));
+import { useScreens } from '@/hooks/shell/useScreens';
 
 /** Who may open which part of the app. Anyone else falls to the index, which sends them home. */
 export function GuardedStack() {
   const me = useVisitor();
   const may = (access: Access) => me !== null && hasAccess(me, access);
   const closed = me !== null && isClosed(me.user.status);
+  const { screens } = useScreens(me !== null);
   useTimeZoneSync();
 
   return (
@@ -47,7 +46,7 @@ export function GuardedStack() {
           <Stack.Screen name="console" />
         </Stack.Protected>
       </Stack>
-      <Suspense>{may('member') && <PlanWatcher />}</Suspense>
+      {screens && may('member') && <screens.PlanWatcher />}
     </>
   );
 }

@@ -1,11 +1,11 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { shareAsync } from 'expo-sharing';
 import { strFromU8, unzipSync } from 'fflate';
-import About from '@/app/about/[page]';
-import DeleteAccount from '@/app/delete-account';
-import Export from '@/app/export';
-import Settings from '@/app/settings';
-import Notifications from '@/app/settings/notifications';
+import { AboutScreen } from '@/screens/settings/AboutScreen';
+import { DeleteAccountScreen } from '@/screens/settings/DeleteAccountScreen';
+import { ExportScreen } from '@/screens/settings/ExportScreen';
+import { SettingsScreen } from '@/screens/settings/SettingsScreen';
+import { NotificationsScreen } from '@/screens/settings/NotificationsScreen';
 import { refuse } from '@/domain/errors';
 import { signOut } from '@/services/session';
 import { useDeletion } from '@/store/deletion';
@@ -35,7 +35,7 @@ async function press(name: string | RegExp, role = 'button') {
 }
 
 test('Settings shows a member their plan and privacy, and staff the console', async () => {
-  await renderScreen(Settings, { tier: 'vip', user: { role: 'moderator' } });
+  await renderScreen(SettingsScreen, { tier: 'vip', user: { role: 'moderator' } });
   for (const row of [/^VIP/, 'Incognito', 'Blocked members', 'Committee console'])
     screen.getByText(row);
   await press(/^Distance/);
@@ -44,13 +44,13 @@ test('Settings shows a member their plan and privacy, and staff the console', as
 });
 
 test('Settings shows an applicant only what applies to them', async () => {
-  await renderScreen(Settings, { user: { status: 'waitlisted' } });
+  await renderScreen(SettingsScreen, { user: { status: 'waitlisted' } });
   for (const row of ['Notifications', 'Export my data', 'Delete account']) screen.getByText(row);
   expect(screen.queryByText(/Free membership|Incognito|Distance|console/)).toBe(null);
 });
 
 test('a kind of notification is turned off', async () => {
-  await renderScreen(Notifications);
+  await renderScreen(NotificationsScreen);
   await press('Messages', 'switch');
   expect(read(`preferences/${MY_ID}`)).toEqual({ message: false });
 });
@@ -61,7 +61,7 @@ test.each([
   ['terms', /25 likes and 3 direct messages/],
   ['privacy', /GeoNames/],
 ])('/about/%s is open to anyone', async (page, words) => {
-  await renderScreen(About, { user: null, route: 'about/[page]', url: `/about/${page}` });
+  await renderScreen(AboutScreen, { user: null, route: 'about/[page]', url: `/about/${page}` });
   screen.getByText(words);
   screen.getByText('members@example.com');
 });
@@ -71,7 +71,7 @@ test('an export that failed is retried, owns up to a missing photo, is shared, a
     const arrayBuffer = async () => new Uint8Array([1, 2, 3]).buffer;
     return { ok: url === 'memory:a', arrayBuffer } as Response;
   });
-  const view = await renderScreen(Export, {
+  const view = await renderScreen(ExportScreen, {
     replies: { 'account.export': () => refuse('offline') },
   });
   await press('Create my file');
@@ -104,7 +104,7 @@ describe('deleting the account', () => {
   beforeEach(() => useDeletion.setState({ farewell: null }));
 
   test('asks first, and a failure leaves the person signed in', async () => {
-    await renderScreen(DeleteAccount, {
+    await renderScreen(DeleteAccountScreen, {
       tier: 'vip',
       replies: { 'account.delete': () => refuse('unreachable') },
     });
@@ -119,7 +119,7 @@ describe('deleting the account', () => {
   });
 
   test('sends a visitor to sign in', async () => {
-    const view = await renderScreen(DeleteAccount, { user: null });
+    const view = await renderScreen(DeleteAccountScreen, { user: null });
     await press('Continue with phone');
     expect(view.getPathname()).toBe('/phone');
   });

@@ -1,7 +1,7 @@
 import { fireEvent, screen } from 'expo-router/testing-library';
-import PaywallScreen from '@/app/paywall';
-import SettingsScreen from '@/app/settings';
-import SubscriptionScreen from '@/app/settings/subscription';
+import { PaywallScreen } from '@/screens/member/PaywallScreen';
+import { SettingsScreen } from '@/screens/settings/SettingsScreen';
+import { SubscriptionScreen } from '@/screens/settings/SubscriptionScreen';
 import PlanWatcher from '@/components/billing/PlanWatcher';
 import { PLANS } from '@/domain/billing/plans';
 import { refuse } from '@/domain/errors';

@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from 'expo-router/testing-library';
-import Matches from '@/app/(member)/(tabs)/matches';
-import ChatRoute from '@/app/(member)/chat/[id]';
+import { MatchesScreen } from '@/screens/member/MatchesScreen';
+import { ChatScreen } from '@/screens/member/ChatScreen';
 import { ChatUpkeep } from '@/components/chat/ChatUpkeep';
 import { PushListener } from '@/components/notifications/PushListener';
 import { refuse } from '@/domain/errors';
@@ -49,7 +49,7 @@ async function open(route: 'matches' | 'chat/[id]', messages = [greeting]) {
   let seq = messages.length;
   const view = await renderScreen(
     <>
-      {route === 'matches' ? <Matches /> : <ChatRoute />}
+      {route === 'matches' ? <MatchesScreen /> : <ChatScreen />}
       <ChatUpkeep />
       <PushListener />
     </>,

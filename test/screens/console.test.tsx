@@ -1,10 +1,10 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import Ads from '@/app/console/ads';
-import Applications from '@/app/console/applications';
-import AuditLog from '@/app/console/audit';
-import ConsoleHome from '@/app/console/index';
-import Members from '@/app/console/members';
-import Overview from '@/app/console/overview';
+import { AdsScreen } from '@/screens/console/AdsScreen';
+import { ApplicationsScreen } from '@/screens/console/ApplicationsScreen';
+import { AuditLogScreen } from '@/screens/console/AuditLogScreen';
+import { ConsoleHomeScreen } from '@/screens/console/ConsoleHomeScreen';
+import { MembersScreen } from '@/screens/console/MembersScreen';
+import { OverviewScreen } from '@/screens/console/OverviewScreen';
 import { ConsoleMenu } from '@/components/console/ConsoleMenu';
 import { CommitteeNotices } from '@/components/moderation/CommitteeNotices';
 import { refuse } from '@/domain/errors';
@@ -41,7 +41,7 @@ async function open(...scene: Parameters<typeof renderScreen>) {
 }
 
 const openQueue = (url: string, items = [simone, darius]) =>
-  open(Applications, {
+  open(ApplicationsScreen, {
     user: REVIEWER,
     url,
     replies: {
@@ -121,7 +121,7 @@ test.each([
   ['reviewer', '/console/applications'],
   ['moderator', '/console/reports'],
 ] as const)('a %s lands on %s', async (role, path) => {
-  const view = await open(ConsoleHome, { user: { role } });
+  const view = await open(ConsoleHomeScreen, { user: { role } });
   expect(view.getPathname()).toBe(path);
 });
 
@@ -137,7 +137,7 @@ test('the menu’s counts are live', async () => {
 });
 
 test('Members says why half a number finds nobody', async () => {
-  await open(Members, { user: REVIEWER, replies: { 'moderation.search': page() } });
+  await open(MembersScreen, { user: REVIEWER, replies: { 'moderation.search': page() } });
   fireEvent.changeText(screen.getByLabelText('First name or phone'), ' 404 555 ');
   await screen.findByText(/^Enter the whole number/);
   expect(callsTo('moderation.search').at(-1)).toEqual({ query: '404 555', after: null });
@@ -149,7 +149,7 @@ test('a link opens a member who is beyond the first page', async () => {
     status: 'accepted' as const,
     phoneEnding: '0123',
   });
-  await open(Members, {
+  await open(MembersScreen, {
     user: REVIEWER,
     url: '/?id=Zora',
     replies: {
@@ -161,7 +161,7 @@ test('a link opens a member who is beyond the first page', async () => {
 });
 
 test('a sponsor card’s form marks what is missing, and sends nothing', async () => {
-  await open(Ads, { user: REVIEWER, replies: { 'ads.list': page() } });
+  await open(AdsScreen, { user: REVIEWER, replies: { 'ads.list': page() } });
   await press('Add the first');
   fireEvent.changeText(screen.getByLabelText('Sponsor'), 'Marigold Books');
   await press('Save');
@@ -176,7 +176,7 @@ test('the overview works out the wait and the acceptance rate', async () => {
     oldestSubmittedAt: NOW - 3 * DAY,
     openReports: [],
   };
-  await open(Overview, {
+  await open(OverviewScreen, {
     user: REVIEWER,
     replies: { 'review.overview': overview, 'staff.counts': {} },
   });
@@ -185,7 +185,7 @@ test('the overview works out the wait and the acceptance rate', async () => {
 });
 
 test('the audit log offers Retry when it cannot load', async () => {
-  await open(AuditLog, {
+  await open(AuditLogScreen, {
     user: REVIEWER,
     replies: { 'staff.log': () => refuse('forbidden') },
   });

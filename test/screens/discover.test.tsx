@@ -1,7 +1,7 @@
 import { fireEvent, screen, waitFor } from 'expo-router/testing-library';
-import DiscoverScreen from '@/app/(member)/(tabs)/discover';
-import LikesScreen from '@/app/(member)/(tabs)/likes';
-import MemberScreen from '@/app/(member)/member/[id]';
+import { DiscoverScreen } from '@/screens/member/DiscoverScreen';
+import { LikesScreen } from '@/screens/member/LikesScreen';
+import { MemberScreen } from '@/screens/member/MemberScreen';
 import { AdFace } from '@/components/discover/AdFace';
 import { MatchCelebration } from '@/components/discover/MatchCelebration';
 import { refuse } from '@/domain/errors';

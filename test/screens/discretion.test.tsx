@@ -1,8 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { Share } from 'react-native';
-import Discover from '@/app/(member)/(tabs)/discover';
-import PastRequests from '@/app/settings/past-requests';
-import PeopleIKnow from '@/app/settings/people-i-know';
+import { DiscoverScreen } from '@/screens/member/DiscoverScreen';
+import { PastRequestsScreen } from '@/screens/settings/PastRequestsScreen';
+import { PeopleIKnowScreen } from '@/screens/settings/PeopleIKnowScreen';
 import { ShareDateSheet } from '@/components/shareDate/ShareDateSheet';
 import { refuse } from '@/domain/errors';
 import { DAY } from '@/domain/time';
@@ -16,7 +16,7 @@ async function press(name: string | RegExp, role = 'button') {
 }
 
 test('Discover is paused by a lapse that the server has yet to settle, and deals nothing', async () => {
-  await renderScreen(Discover, {
+  await renderScreen(DiscoverScreen, {
     user: { incognito: true, pauseOnLapse: true },
     replies: { 'pause.set': () => undefined },
   });
@@ -26,7 +26,7 @@ test('Discover is paused by a lapse that the server has yet to settle, and deals
 
 test('numbers stay in the field until they are saved, and then only what could not be read', async () => {
   const typed = 'Mom (404) 555-0123, 555-01';
-  await renderScreen(PeopleIKnow, {
+  await renderScreen(PeopleIKnowScreen, {
     user: { hiddenNumbers: ['mom', 'other'] },
     replies: { 'hiding.add': () => refuse('unreachable'), 'hiding.remove': () => undefined },
   });
@@ -63,7 +63,7 @@ test('a date goes to the phone’s share sheet once it has a place and a time', 
 
 test('a past request is reported by its seal', async () => {
   const items = [{ id: 'seal', firstName: 'Rex', sentAt: NOW, expiresAt: NOW + 3 * DAY }];
-  await renderScreen(PastRequests, {
+  await renderScreen(PastRequestsScreen, {
     replies: {
       'safety.pastRequests': { items, next: null },
       'safety.reportPastRequest': () => undefined,

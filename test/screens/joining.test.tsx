@@ -4,16 +4,16 @@ import { requestMediaLibraryPermissionsAsync } from 'expo-image-picker';
 import { getCurrentPositionAsync, requestForegroundPermissionsAsync } from 'expo-location';
 import { act } from 'expo-router/testing-library';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
-import Application from '@/app/(applicant)/application';
-import Step from '@/app/(applicant)/application/[step]';
-import Status from '@/app/(applicant)/waitlist';
-import Code from '@/app/(auth)/code';
-import Phone from '@/app/(auth)/phone';
+import { ApplicationScreen } from '@/screens/joining/ApplicationScreen';
+import { ApplicationStepScreen } from '@/screens/joining/ApplicationStepScreen';
+import { StatusScreen } from '@/screens/joining/StatusScreen';
+import { CodeScreen } from '@/screens/joining/CodeScreen';
+import { PhoneScreen } from '@/screens/joining/PhoneScreen';
 import Welcome from '@/app/(auth)/welcome';
-import ProfileTab from '@/app/(member)/(tabs)/profile';
-import EditProfile from '@/app/(member)/edit/[step]';
-import Closed from '@/app/closed';
-import Changes from '@/app/console/changes';
+import { ProfileScreen } from '@/screens/profile/ProfileScreen';
+import { EditProfileScreen } from '@/screens/profile/EditProfileScreen';
+import { ClosedScreen } from '@/screens/joining/ClosedScreen';
+import { ChangesScreen } from '@/screens/console/ChangesScreen';
 import { SECOND } from '@/domain/time';
 import { signIn } from '@/services/session';
 import { useUnsavedDraft } from '@/store/draft';
@@ -56,7 +56,7 @@ async function press(name: string | RegExp) {
 }
 
 const openStep = (step: string) =>
-  open(Step, {
+  open(ApplicationStepScreen, {
     route: 'application/[step]',
     url: `/application/${step}`,
     user: { status: 'draft' },
@@ -80,7 +80,7 @@ test('Welcome hands the server’s nonce to Apple’s sheet, and takes a cancel 
 });
 
 test('a number is read as one of the chosen country', async () => {
-  const view = await open(Phone, {
+  const view = await open(PhoneScreen, {
     user: null,
     replies: { 'signIn.sendCode': (sent) => sent },
   });
@@ -94,7 +94,7 @@ test('a number is read as one of the chosen country', async () => {
 });
 
 test('a new code is on offer after 30 seconds, and a pasted one signs in', async () => {
-  await open(Code, {
+  await open(CodeScreen, {
     url: '/?to=14045550123',
     replies: { 'signIn.sendCode': (sent) => sent, 'signIn.verifyCode': { token: 'custom' } },
   });
@@ -136,7 +136,7 @@ const SENT_BACK = {
 } as const;
 
 test('Status shows the note and its dates', async () => {
-  await open(Status, { user: SENT_BACK });
+  await open(StatusScreen, { user: SENT_BACK });
   screen.getByText('Almost there, Imani');
   screen.getByText('Say more.');
   expect(screen.getAllByText('January 7, 2027')).toHaveLength(2);
@@ -144,13 +144,13 @@ test('Status shows the note and its dates', async () => {
 
 test('resubmitting with an answer that is too short opens its step', async () => {
   const documents = { [`drafts/${MY_ID}`]: { about: 'Hello' } };
-  const view = await open(Application, { user: SENT_BACK, documents });
+  const view = await open(ApplicationScreen, { user: SENT_BACK, documents });
   await press('Resubmit');
   expect(view.getPathname()).toBe('/application/about');
 });
 
 test('Closed leads to deleting the account', async () => {
-  const view = await open(Closed, { user: { status: 'removed' } });
+  const view = await open(ClosedScreen, { user: { status: 'removed' } });
   screen.getByText('Your membership has ended');
   await press('Delete account');
   expect(view.getPathname()).toBe('/delete-account');
@@ -164,7 +164,7 @@ test('Profile marks what is in review, and keeps the approved name on the card',
     ],
     photoOrder: ['photo-1', 'photo-3', 'photo-2'],
   });
-  await open(ProfileTab, { documents: { [`profiles/${MY_ID}`]: profile } });
+  await open(ProfileScreen, { documents: { [`profiles/${MY_ID}`]: profile } });
   screen.getByRole('button', { name: 'Photo 2, In review' });
   screen.getByText('Mani');
   screen.getByText('Imani, 31');
@@ -172,7 +172,7 @@ test('Profile marks what is in review, and keeps the approved name on the card',
 
 test('a member searches for a new home only once location is denied, and confirms the move', async () => {
   (requestForegroundPermissionsAsync as jest.Mock).mockResolvedValue({ status: 'denied' });
-  await open(EditProfile, {
+  await open(EditProfileScreen, {
     route: 'edit/[step]',
     url: '/edit/city',
     replies: { 'places.search': [HOUSTON], 'profile.edit': undefined },
@@ -198,7 +198,7 @@ test('the console shows an old birthdate beside the new, and approves it', async
     photos: [],
     changes: [{ ...change, photo: null }],
   };
-  await open(Changes, {
+  await open(ChangesScreen, {
     url: '/?id=nia',
     replies: {
       'profile.changes': { items: [member], next: null },

@@ -1,8 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import LoungeScreen from '@/app/(member)/(tabs)/lounge';
-import ThreadScreen from '@/app/(member)/lounge/[id]';
-import NewThreadScreen from '@/app/(member)/lounge/new';
-import ConsoleLoungeScreen from '@/app/console/lounge';
+import { LoungeScreen } from '@/screens/lounge/LoungeScreen';
+import { ThreadScreen } from '@/screens/lounge/ThreadScreen';
+import { NewThreadScreen } from '@/screens/lounge/NewThreadScreen';
+import { ConsoleLoungeScreen } from '@/screens/console/ConsoleLoungeScreen';
 import { refuse } from '@/domain/errors';
 import type { PostView } from '@/domain/lounge/post';
 import { MINUTE } from '@/domain/time';

@@ -1,8 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import Reports from '@/app/console/reports';
-import Blocked from '@/app/settings/blocked';
-import HiddenWords from '@/app/settings/hidden-words';
-import PastMatches from '@/app/settings/past-matches';
+import { ReportsScreen } from '@/screens/console/ReportsScreen';
+import { BlockedScreen } from '@/screens/settings/BlockedScreen';
+import { HiddenWordsScreen } from '@/screens/settings/HiddenWordsScreen';
+import { PastMatchesScreen } from '@/screens/settings/PastMatchesScreen';
 import { RequestComposer } from '@/components/requests/RequestComposer';
 import { RequestList } from '@/components/requests/RequestList';
 import { refuse } from '@/domain/errors';
@@ -63,7 +63,7 @@ test('a report of a request outlasts the request, and blocks its sender', async 
 });
 
 test('the blocked list asks before it unblocks', async () => {
-  await renderScreen(Blocked, {
+  await renderScreen(BlockedScreen, {
     replies: {
       'safety.blocked': { items: [{ id: rex.id, firstName: 'Rex', blockedAt: NOW }], next: null },
     },
@@ -76,7 +76,7 @@ test('the blocked list asks before it unblocks', async () => {
 
 test('an unsent report of a past match is there when its sheet is opened again', async () => {
   const match = { id: rex.id, firstName: 'Rex', matchedAt: NOW, expiresAt: NOW + 3 * DAY };
-  await renderScreen(PastMatches, {
+  await renderScreen(PastMatchesScreen, {
     replies: { 'safety.pastMatches': { items: [match], next: null } },
   });
   await screen.findByText(/3 days left to report/);
@@ -89,7 +89,7 @@ test('an unsent report of a past match is there when its sheet is opened again',
 });
 
 test('a hidden word that could not be saved stays in the field', async () => {
-  await renderScreen(HiddenWords);
+  await renderScreen(HiddenWordsScreen);
   fireEvent.changeText(await screen.findByLabelText('Add a word, phrase or emoji'), 'crypto');
   await setOnline(false);
   await press('Add');
@@ -111,7 +111,7 @@ test('a moderator takes a reported post down', async () => {
     evidence: { profile: rex, messages: [], post },
   };
   const row = { id: rex.id, firstName: 'Rex', reason: 'fake', openedAt: NOW, openReports: 1 };
-  await renderScreen(Reports, {
+  await renderScreen(ReportsScreen, {
     route: 'console/reports',
     url: `/console/reports?id=${rex.id}`,
     user: { role: 'moderator' },

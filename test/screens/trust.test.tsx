@@ -2,10 +2,10 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { launchCameraAsync, requestCameraPermissionsAsync } from 'expo-image-picker';
 import { openSettings } from 'expo-linking';
 import { Share } from 'react-native';
-import EnterInvitation from '@/app/(applicant)/invitation';
-import Invitations from '@/app/(member)/invitations';
-import Selfies from '@/app/console/selfies';
-import Selfie from '@/app/selfie';
+import { EnterInvitationScreen } from '@/screens/joining/EnterInvitationScreen';
+import { InvitationsScreen } from '@/screens/member/InvitationsScreen';
+import { SelfiesScreen } from '@/screens/console/SelfiesScreen';
+import { SelfieScreen } from '@/screens/profile/SelfieScreen';
 import { refuse } from '@/domain/errors';
 import type { SelfieCheck } from '@/domain/selfie/check';
 import { DAY, MINUTE, SECOND } from '@/domain/time';
@@ -42,7 +42,7 @@ async function press(name: string | RegExp) {
 
 test('a denied camera leads to Settings, and costs no pose', async () => {
   allowCamera(false);
-  await renderScreen(Selfie, { replies: { 'selfie.start': undefined } });
+  await renderScreen(SelfieScreen, { replies: { 'selfie.start': undefined } });
   await press('Show my pose');
   screen.getByText('Akoma can’t use your camera');
   await press('Open Settings');
@@ -56,7 +56,7 @@ test('a denied camera leads to Settings, and costs no pose', async () => {
 test('a selfie from the front camera outlasts a failed send, until its pose expires', async () => {
   allowCamera(true);
   (launchCameraAsync as jest.Mock).mockResolvedValue({ assets: [{ uri: 'file:///selfie.jpg' }] });
-  await renderScreen(Selfie, {
+  await renderScreen(SelfieScreen, {
     user: { selfie },
     replies: { 'selfie.send': () => refuse('unreachable') },
   });
@@ -77,7 +77,7 @@ test('the console verifies the photos that it showed', async () => {
   ];
   const check = { id: 'nia', status: 'waitlisted', since: NOW, pose: 'ear', selfie: sent } as const;
   const items = [{ ...sampleProfile(), ...check, photos: [shown] }];
-  await renderScreen(Selfies, {
+  await renderScreen(SelfiesScreen, {
     user: { role: 'reviewer' },
     route: 'console/selfies',
     url: '/console/selfies?id=nia',
@@ -94,7 +94,7 @@ test('an invitation goes to the share sheet, and a blank one is not sent', async
   const items = [
     { code: '7KQM2XW9', forName: 'Simone', words: '', createdAt: NOW, expiresAt: NOW + DAY },
   ];
-  await renderScreen(Invitations, {
+  await renderScreen(InvitationsScreen, {
     replies: { 'vouching.mine': { month: '2027-01', left: 2, items } },
   });
   await press('Share');
@@ -107,7 +107,7 @@ test('an invitation goes to the share sheet, and a blank one is not sent', async
 });
 
 test('a refused code stays in its field, with the reason', async () => {
-  await renderScreen(EnterInvitation, {
+  await renderScreen(EnterInvitationScreen, {
     user: { status: 'waitlisted' },
     replies: { 'vouching.redeem': () => refuse('invitationUsed') },
   });

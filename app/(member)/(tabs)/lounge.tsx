@@ -1,10 +1,3 @@
-import { LoungeRoom } from '@/components/lounge/LoungeRoom';
-import { Threads } from '@/components/lounge/Threads';
+import { routeTo } from '@/components/shell/routeTo';
 
-export default function LoungeScreen() {
-  return (
-    <LoungeRoom>
-      <Threads />
-    </LoungeRoom>
-  );
-}
+export default routeTo('LoungeScreen');

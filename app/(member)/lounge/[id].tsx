@@ -1,13 +1,3 @@
-import { useLocalSearchParams } from 'expo-router';
-import { LoungeRoom } from '@/components/lounge/LoungeRoom';
-import { Thread } from '@/components/lounge/Thread';
-import { useGoBack } from '@/hooks/ui/useGoBack';
+import { routeTo } from '@/components/shell/routeTo';
 
-export default function ThreadScreen() {
-  const { id } = useLocalSearchParams<{ id: string }>();
-  return (
-    <LoungeRoom key={id} onLeave={useGoBack('/lounge')}>
-      <Thread id={id} />
-    </LoungeRoom>
-  );
-}
+export default routeTo('ThreadScreen');

@@ -1,11 +1,3 @@
-import { LoungeRoom } from '@/components/lounge/LoungeRoom';
-import { NewThread } from '@/components/lounge/NewThread';
-import { useGoBack } from '@/hooks/ui/useGoBack';
+import { routeTo } from '@/components/shell/routeTo';
 
-export default function NewThreadScreen() {
-  return (
-    <LoungeRoom onLeave={useGoBack('/lounge')}>
-      <NewThread />
-    </LoungeRoom>
-  );
-}
+export default routeTo('NewThreadScreen');
