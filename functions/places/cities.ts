@@ -1,9 +1,9 @@
 import { states } from 'states-us';
 import { refuse } from '@/domain/errors';
 import { haversineKm, snap, type Place, type Point } from '@/domain/geo';
-import type { cityTable } from './cityTable';
+import { readCityTable } from './cityTable';
 
-export type Cities = typeof cityTable;
+export type Cities = Awaited<ReturnType<typeof readCityTable>>;
 export type City = ReturnType<typeof cityAt>;
 
 const NEIGHBOURHOOD = 'PPLX';
@@ -11,7 +11,8 @@ const NEIGHBOURHOOD = 'PPLX';
 const stateNames = new Map(states.map(({ abbreviation, name }) => [abbreviation, name]));
 const countryNames = new Intl.DisplayNames('en', { type: 'region' });
 
-export const loadCities = async () => (await import('./cityTable')).cityTable;
+let loading: Promise<Cities> | undefined;
+export const loadCities = () => (loading ??= readCityTable());
 
 function centreAt({ lats, lngs }: Cities, row: number): Point {
   return { lat: lats[row] ?? 0, lng: lngs[row] ?? 0 };

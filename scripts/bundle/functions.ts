@@ -36,7 +36,7 @@ export async function bundleFunctions({ settingsFile, folder, watch }: Options) 
     sourcemap: true,
     alias: moduleAliases(settingsFile),
     external: [...INSTALLED],
-    plugins: [packCities(folder)],
+    plugins: [await packCities(folder)],
     logLevel: 'warning',
   });
   await bundler.rebuild().catch(() => {
