@@ -2,6 +2,7 @@ import Briefcase from 'lucide-react-native/icons/briefcase';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import { useWindowDimensions, View } from 'react-native';
+import { Reasons } from '@/components/intentions/Reasons';
 import { Fact } from '@/components/member/Fact';
 import { PhotoCaption } from '@/components/member/PhotoCaption';
 import { PhotoPager } from '@/components/member/PhotoPager';
@@ -65,6 +66,7 @@ export function MemberCard({ card, onOpen, inert }: MemberCardProps) {
             <Fact onPhoto icon={Briefcase} text={job} />
             <Fact onPhoto icon={MapPin} text={whereabouts} />
           </View>
+          <Reasons onPhoto card={card} />
           {prompt && (
             <PromptCard
               onPhoto
@@ -88,6 +90,6 @@ const useStyles = makeStyles(({ colors }) => ({
   },
   nameRow: { flexDirection: 'row', alignItems: 'center', gap: space.md, pointerEvents: 'box-none' },
   name: { flex: 1, minWidth: 0, pointerEvents: 'none' },
-  details: { gap: space.md, pointerEvents: 'none' },
+  details: { gap: space.sm, pointerEvents: 'none' },
   facts: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.lg, rowGap: 2 },
 }));
