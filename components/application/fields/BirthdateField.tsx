@@ -34,7 +34,6 @@ export function BirthdateField({ answers, change, errorAt, finish }: StepForm) {
             key={name}
             ref={(input) => void (inputs.current[index] = input)}
             autoFocus={index === 0}
-            selectTextOnFocus
             label={t(`application.date.${name}.label`)}
             placeholder={t(`application.date.${name}.placeholder`)}
             inputMode="numeric"
