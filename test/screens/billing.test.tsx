@@ -2,7 +2,7 @@ import { fireEvent, screen } from 'expo-router/testing-library';
 import { PaywallScreen } from '@/screens/member/PaywallScreen';
 import { SettingsScreen } from '@/screens/settings/SettingsScreen';
 import { SubscriptionScreen } from '@/screens/settings/SubscriptionScreen';
-import PlanWatcher from '@/components/billing/PlanWatcher';
+import { PlanWatcher } from '@/components/billing/PlanWatcher';
 import { PLANS } from '@/domain/billing/plans';
 import { refuse } from '@/domain/errors';
 import { DAY, HOUR, MINUTE } from '@/domain/time';
