@@ -15,6 +15,9 @@ import { signedCard } from '../members/encounters';
 import { readOutlook } from './outlook';
 import { readNearby } from './rosters';
 
+// A page holds a whole city's rosters in memory, so an instance works on only a few at once.
+const LANES = 4;
+
 export const page = operation({
   access: 'member',
   input: z.object({
@@ -23,6 +26,7 @@ export const page = operation({
     heldIds: z.array(idSchema).max(MOST_HELD).default([]),
   }),
   hourlyLimit: 1000,
+  turn: (_input, caller) => `rosters/${parseInt(caller.id, 16) % LANES}`,
   async run(server, { filters, heldIds }, caller) {
     const { viewer, relationWith, readShown } = await readOutlook(server, caller.id);
     const now = server.now();

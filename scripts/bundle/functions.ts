@@ -1,3 +1,4 @@
+import { writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { context } from 'esbuild';
 import project from '@/package.json';
@@ -9,6 +10,9 @@ import { packCities } from './cities';
 
 // Firebase's runtime loads its own two packages.
 const INSTALLED = ['firebase-admin', 'firebase-functions'] as const;
+
+// V8 lets garbage pile up in proportion to these limits, which otherwise follow the host's memory.
+const HEAP_LIMITS = '--max-old-space-size=256 --max-semi-space-size=8';
 
 interface Options {
   settingsFile: string;
@@ -26,6 +30,7 @@ export async function bundleFunctions({ settingsFile, folder, watch }: Options) 
     engines: project.engines,
     dependencies: Object.fromEntries(INSTALLED.map((name) => [name, project.dependencies[name]])),
   });
+  writeFileSync(path.join(folder, '.env'), `NODE_OPTIONS="${HEAP_LIMITS}"\n`);
   const bundler = await context({
     absWorkingDir: ROOT,
     entryPoints: ['functions/index.ts'],
