@@ -32,7 +32,8 @@ export async function startBackend(
         'dev/hub/main.ts',
         ...(community ? ['--community'] : []),
       ],
-      env: profile.env,
+      // Otherwise glibc keeps the 200 MB that converting the demo's portraits takes.
+      env: { ...profile.env, MALLOC_MMAP_THRESHOLD_: '131072' },
       isReady: () => answers(`http://${LOOPBACK}:${profile.ports.hub}/health`),
       print,
     }),
