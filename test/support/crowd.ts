@@ -117,8 +117,8 @@ export function inventMember(
  */
 export async function storeCrowd(server: Server, members: Member[], acts = (_: Member) => true) {
   const layout = layOutMembers(members);
+  const shards = [...layout.rosters].map(([id, roster]) => [rosters(server).doc(id), roster]);
   const documents = [
-    ...[...layout.rosters].map(([id, roster]) => [rosters(server).doc(id), roster]),
     ...[...layOutHiders(layout.listings)].map(([id, bucket]) => [hiders(server).doc(id), bucket]),
     ...layout.listings.map((listing) => [listings(server).doc(listing.id), listing]),
     ...members.filter(acts).flatMap(({ user, profile }) => [
@@ -126,7 +126,8 @@ export async function storeCrowd(server: Server, members: Member[], acts = (_: M
       [profiles(server).doc(user.id), profile],
     ]),
   ];
-  for (const some of chunks(documents, 500)) {
+  // The emulator takes 4 MB a batch, and a roster can be 200 kB.
+  for (const some of [...chunks(shards, 15), ...chunks(documents, 500)]) {
     await some.reduce((batch, [ref, data]) => batch.set(ref, data), server.db.batch()).commit();
   }
 }
