@@ -1,12 +1,12 @@
 import { fireEvent, screen } from 'expo-router/testing-library';
-import IntentionsScreen from '@/app/intentions';
-import InterestsScreen from '@/app/interests';
 import { reasonsFor } from '@/components/intentions/wording';
 import { StrengthMeter } from '@/components/strength/StrengthMeter';
 import { Tour } from '@/components/tour/Tour';
 import { refuse } from '@/domain/errors';
 import { NO_INTENTIONS, type Intentions } from '@/domain/intentions/intentions';
 import { INTERESTS } from '@/domain/intentions/interests';
+import { IntentionsScreen } from '@/screens/profile/IntentionsScreen';
+import { InterestsScreen } from '@/screens/profile/InterestsScreen';
 import { callsTo } from './support/api';
 import { advance, renderScreen, setDocuments } from './support/renderScreen';
 import { MY_ID, NOW, sampleProfile, sampleUser } from './support/samples';
