@@ -35,5 +35,6 @@ async function hold({ between, sittings, unread = 0 }: Conversation) {
 }
 
 export async function holdConversations() {
-  await Promise.all(CONVERSATIONS.map(hold));
+  // In turn, because the emulator gives up on transactions that wait for the same member.
+  for (const conversation of CONVERSATIONS) await hold(conversation);
 }

@@ -10,13 +10,13 @@ const PITCH =
   'I help a few friends double their savings in ninety days. Send $500 and I will show you.';
 
 const PRESSURE: [from: MemberName, text: string, hoursAgo: number][] = [
-  ['Amara', 'Thank you! That wall took me all of August.', 70],
-  ['Gerald', 'Come out for a drink tonight.', 69],
-  ['Amara', 'I can’t tonight. I’d like to talk a little more first.', 68],
-  ['Gerald', 'Talk is a waste of my time. Where do you live? I’ll pick you up.', 67.8],
-  ['Amara', 'I don’t think we’re a fit. Take care.', 60],
-  ['Gerald', 'You don’t get to decide that after three messages.', 59.9],
-  ['Gerald', 'I know which wall you’re painting next. I’ll just come by.', 55],
+  ['Amara', 'Thank you! That wall took me all of August.', 70.75],
+  ['Gerald', 'Come out for a drink tonight.', 70.5],
+  ['Amara', 'I can’t tonight. I’d like to talk a little more first.', 70.125],
+  ['Gerald', 'Talk is a waste of my time. Where do you live? I’ll pick you up.', 70.0625],
+  ['Amara', 'I don’t think we’re a fit. Take care.', 60.375],
+  ['Gerald', 'You don’t get to decide that after three messages.', 60.25],
+  ['Gerald', 'I know which wall you’re painting next. I’ll just come by.', 54.625],
 ];
 
 async function write(from: MemberName, to: MemberName, text: string, hoursAgo: number) {
