@@ -1,8 +1,7 @@
-import { StyleSheet, View } from 'react-native';
 import { DetailPage } from '@/components/console/DetailPage';
 import { ProfileReview } from '@/components/console/ProfileReview';
 import { factsOf, nameAndAge } from '@/components/console/wording';
-import { Photo } from '@/components/media/Photo';
+import { Preload } from '@/components/media/Preload';
 import { Background } from '@/components/review/Background';
 import { Caution } from '@/components/review/Caution';
 import { Changes } from '@/components/review/Changes';
@@ -67,11 +66,7 @@ export function ApplicationDetail({ applicant, queue, reader }: ApplicationDetai
       />
       <Rubric />
       <VerdictSheets applicant={applicant} decision={decision} />
-      <View aria-hidden style={styles.preloaded}>
-        {following?.photos.map((photo) => (
-          <Photo key={photo.key} photo={photo} priority="low" />
-        ))}
-      </View>
+      <Preload photos={following?.photos ?? []} />
     </DetailPage>
   );
 }
@@ -81,7 +76,3 @@ function Standing({ applicant: { history, previous } }: { applicant: Applicant }
   if (previous) return <Pill tone="gold" label={t('review.standing.resubmitted')} />;
   return <Pill tone="neutral" label={t('review.standing.first')} />;
 }
-
-const styles = StyleSheet.create({
-  preloaded: { position: 'absolute', top: 0, width: 1, height: 1, opacity: 0 },
-});

@@ -1,15 +1,11 @@
-import Clock from 'lucide-react-native/icons/clock';
-import moment from 'moment';
 import { useState } from 'react';
-import { NameList } from '@/components/safety/NameList';
 import { ReportSheet } from '@/components/safety/ReportSheet';
-import { daysLeft, SEALED_DAYS as days } from '@/domain/safety/sealedChat';
+import { SealedList } from '@/components/safety/SealedList';
 import type { NamedMember } from '@/hooks/safety/block';
 import { usePages } from '@/hooks/server/usePages';
 import { useLingering } from '@/hooks/ui/useLingering';
 import { t } from '@/i18n';
 import { call } from '@/services/api';
-import { serverNow } from '@/services/clock';
 
 export function PastRequestsScreen() {
   const pages = usePages('safety.pastRequests', {}, { staleTime: 0 });
@@ -17,26 +13,11 @@ export function PastRequestsScreen() {
   const seal = useLingering(chosen);
   return (
     <>
-      <NameList
-        title={t('safety.pastRequests.title')}
-        intro={t('safety.pastRequests.intro', { days })}
+      <SealedList
+        of="pastRequests"
         pages={pages}
-        empty={{
-          icon: Clock,
-          title: t('safety.pastRequests.none'),
-          message: t('safety.pastRequests.noneMessage', { days }),
-        }}
-        subtitle={({ sentAt, expiresAt }) =>
-          t('safety.pastRequests.dates', {
-            date: moment(sentAt).format('ll'),
-            count: daysLeft(expiresAt, serverNow()),
-          })
-        }
-        action={(request) => ({
-          label: t('safety.report.action'),
-          'aria-label': t('safety.report.title', { name: request.firstName }),
-          onPress: () => setChosen(request),
-        })}
+        beganAt={({ sentAt }) => sentAt}
+        onReport={setChosen}
       />
       {seal && (
         <ReportSheet
