@@ -22,6 +22,17 @@
         background: #170b2b;
         -webkit-font-smoothing: antialiased;
       }
+      div {
+        text-rendering: geometricPrecision;
+        text-wrap-style: pretty;
+      }
+      [role='heading'] {
+        text-wrap-style: balance;
+      }
+      /* A dialog that opens by itself moves the focus, which a browser rings even on a touch screen. */
+      html:not([data-keyboard]) :focus-visible {
+        outline: none;
+      }
       #root {
         display: flex;
       }
@@ -33,6 +44,13 @@
         text-align: center;
       }
     </style>
+    <script>
+      for (const type of ['keydown', 'pointerdown']) {
+        const note = () =>
+          document.documentElement.toggleAttribute('data-keyboard', type === 'keydown');
+        addEventListener(type, note, true);
+      }
+    </script>
   </head>
   <body>
     <noscript>Akoma needs JavaScript. Turn it on, then reload this page.</noscript>

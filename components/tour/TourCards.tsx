@@ -46,6 +46,7 @@ export function TourCards({
           ref={pager}
           horizontal
           pagingEnabled
+          tabIndex={0}
           showsHorizontalScrollIndicator={false}
           onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
           onScroll={({ nativeEvent }) => followSwipe(nativeEvent.contentOffset.x)}
