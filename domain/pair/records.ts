@@ -12,6 +12,8 @@ export interface Swipe {
   undone: boolean;
   /** A like that awaits its answer (Likes You), or a pass that a like may follow (Second Chance). */
   open: boolean;
+  /** The like of a direct message sent in incognito, which a rewind steps past. */
+  withRequest?: true;
 }
 
 /** `directMessages/{fromId}_{toId}` */
@@ -52,6 +54,7 @@ export function swipeOf(pair: Pair, action: SwipeAction): Swipe | null {
     createdAt: act.at,
     undone: false,
     open,
+    ...(mine.request?.id === act.id && { withRequest: true }),
   };
 }
 

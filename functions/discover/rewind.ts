@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import { refuse } from '@/domain/errors';
 import { idSchema } from '@/domain/schemas';
-import { readAll, readQuery } from '../core/firestore';
+import { pagesOf, readAll } from '../core/firestore';
 import { operation } from '../core/operation';
 import { readVisible, signedCard } from '../members/encounters';
 import { changePair } from '../pairs/change';
@@ -15,16 +15,16 @@ export const rewind = operation({
   turn: (_input, caller) => caller.id,
   async run(server, { id }, caller) {
     const [swipe] = await readAll(server.db, [swipeRef(server, caller.id, id)]);
-    if (!swipe) refuse('rewindNotLatest');
+    // A swipe is erased with its member's account.
+    if (!swipe) return { card: null };
     if (!swipe.undone) {
-      const [later] = await readQuery(
-        swipes(server)
-          .where('fromId', '==', caller.id)
-          .where('undone', '==', false)
-          .where('createdAt', '>', swipe.createdAt)
-          .limit(1),
-      );
-      if (later) refuse('rewindNotLatest');
+      const later = swipes(server)
+        .where('fromId', '==', caller.id)
+        .where('undone', '==', false)
+        .where('createdAt', '>', swipe.createdAt);
+      for await (const page of pagesOf(later)) {
+        if (page.some((made) => !made.data().withRequest)) refuse('rewindNotLatest');
+      }
       await changePair(server, caller.id, swipe.toId, { type: 'rewind', id });
     }
     const [meeting] = await readVisible(server, caller.id, [swipe.toId], 'deck');

@@ -1,6 +1,8 @@
 import { expect, test } from 'vitest';
 import { SECOND } from '@/domain/time';
+import { runDueJobs } from '@/functions/jobs/runner';
 import { community } from '../support/community';
+import { writeTo } from '../support/safety';
 import { dumpDatabase } from '../support/server';
 
 /** A Deluxe member who has made these swipes in turn. Each swipe's id is its member's. */
@@ -46,6 +48,29 @@ test('rewind brings back no card of a member who has since blocked the viewer', 
   const { viewer, others, rewind } = await afterSwiping('pass');
   await others[0].call('safety.block', { memberId: viewer.id });
   expect(await rewind(others[0])).toEqual({ card: null });
+});
+
+test('rewind steps past a member who has deleted their account', async () => {
+  const { server, others, rewind } = await afterSwiping('pass', 'pass');
+  await others[1].call('account.delete', { forfeitsPlan: false });
+  await runDueJobs(server);
+  expect(await rewind(others[1])).toEqual({ card: null });
+  expect((await rewind(others[0])).card.id).toBe(others[0].id);
+});
+
+test('rewind steps past a direct message sent in incognito, and leaves its like', async () => {
+  const { server, members, grantPlan, swipe } = await community(3);
+  const [viewer, passed, written] = members;
+  await grantPlan(viewer, 'vip');
+  await viewer.call('incognito.set', { on: true });
+  await swipe(viewer, passed, 'pass', passed.id);
+  server.clock.now += SECOND;
+  await writeTo(viewer, written);
+  expect((await viewer.call('discover.rewind', { id: passed.id })).card.id).toBe(passed.id);
+  expect(await written.call('likes.count', { list: 'likesYou' })).toEqual({
+    count: 1,
+    more: false,
+  });
 });
 
 test('rewind is refused once the plan has ended', async () => {
