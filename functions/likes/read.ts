@@ -1,5 +1,5 @@
 import { SECOND_CHANCE_LASTS, type LikesList } from '@/domain/likes/lists';
-import type { Listing } from '@/domain/member/listing';
+import { isPaused, type Listing } from '@/domain/member/listing';
 import type { Cursor } from '@/domain/paging';
 import { readPage } from '../core/paging';
 import type { Server } from '../core/server';
@@ -31,6 +31,8 @@ export async function readList(
   const { query, other, setting } = sourceOf(server, viewerId, list);
   const { viewer, readShown } = await readOutlook(server, viewerId);
   const members: Listing[] = [];
+  // Everyone is hidden from a paused member, so the loop would read the whole list.
+  if (isPaused(viewer, server.now())) return { viewer, members, next: null };
   let next = after;
   do {
     const page = await readPage(query, { by: 'createdAt', direction: 'desc', after: next, size });

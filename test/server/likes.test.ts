@@ -122,4 +122,6 @@ test('both lists are counted to 50 and paged, and cost the same with 5,000 swipe
     NOON - DAY,
   );
   expect(await costs()).toEqual([47, 109]);
+  await viewer.call('pause.set', { on: true });
+  expect(await costs()).toEqual([7, 7]);
 }, 180_000);
