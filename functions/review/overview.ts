@@ -6,13 +6,13 @@ import { DAY } from '@/domain/time';
 import { readAll, readQuery } from '../core/firestore';
 import { operation } from '../core/operation';
 import type { Server } from '../core/server';
-import { reports } from '../safety/collections';
+import { openReports } from '../reports/queue';
 import { countOf } from '../staff/count';
 import { pendingApplications } from './queue';
 import { reviewTotals } from './totals';
 
-function countOpenReports(server: Server) {
-  const open = reports(server).where('state', '==', 'open');
+function countOpenReports(server: Server, staffId: string) {
+  const open = openReports(server, staffId);
   return Promise.all(
     REPORT_REASONS.map(async (reason) => ({
       reason,
@@ -24,22 +24,22 @@ function countOpenReports(server: Server) {
 export const overview = operation({
   access: 'reviewer',
   input: z.object({ span: z.literal(OVERVIEW_SPANS) }),
-  async run(server, { span }) {
+  async run(server, { span }, caller) {
     const dates = Array.from({ length: span }, (_, ago) =>
       utcDate(server.now() - ago * DAY),
     ).reverse();
-    const [stored, [oldest], openReports] = await Promise.all([
+    const [stored, [oldest], byReason] = await Promise.all([
       readAll(
         server.db,
         dates.map((date) => reviewTotals(server).doc(date)),
       ),
       readQuery(pendingApplications(server).orderBy('submittedAt').limit(1)),
-      countOpenReports(server),
+      countOpenReports(server, caller.id),
     ]);
     return {
       days: dates.map((date, index): DayTotals => ({ date, ...sumOf([stored[index] ?? {}]) })),
       oldestSubmittedAt: oldest?.submittedAt ?? null,
-      openReports,
+      openReports: byReason,
     };
   },
 });

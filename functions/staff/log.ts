@@ -23,12 +23,16 @@ async function readNames(server: Server, ids: string[]) {
 export const log = operation({
   access: 'reviewer',
   input: z.object({ after: cursorSchema }),
-  async run(server, { after }) {
-    const { items, next } = await readPage(auditLog(server), {
+  async run(server, { after }, caller) {
+    const { items: all, next } = await readPage(auditLog(server), {
       by: 'at',
       direction: 'desc',
       after,
     });
+    // Staff may be members too, who never learn of a report or of who decided their case.
+    const items = all.filter(
+      ({ targetId, action }) => targetId !== caller.id || action.startsWith('role_'),
+    );
     const names = await readNames(server, unique(items.flatMap(({ targetId }) => targetId ?? [])));
     return {
       items: items.map((entry) => ({ ...entry, targetName: names.get(entry.targetId) ?? null })),

@@ -3,6 +3,7 @@ import { expect, test } from 'vitest';
 import { MINUTE } from '@/domain/time';
 import { runDueJobs } from '@/functions/jobs/runner';
 import { changeMember } from '@/functions/members/save';
+import { changeRole } from '@/functions/staff/roles';
 import { metered } from '../support/meter';
 import { peopleOn } from '../support/people';
 import { report } from '../support/safety';
@@ -185,4 +186,24 @@ test('staff neither see a case about them, nor decide a report that they made', 
   });
   await expect(decide(reportIds, 'dismiss', {}, rex)).rejects.toMatchObject({ code: 'ownCase' });
   await expect(decide(reportIds, 'remove', {}, ada)).rejects.toMatchObject({ code: 'ownReport' });
+});
+
+test('a reviewer learns of a report about them from neither the overview nor the audit log', async () => {
+  const { server, ada, rex, decide } = await convene();
+  const reportIds = [await report(ada, rex)];
+  for (const { id } of [ada, rex]) await changeRole(server, id, { role: 'reviewer' });
+  const counted = async (staff) =>
+    (await staff.call('review.overview', { span: 7 })).openReports.map(({ count }) => count);
+  expect([await counted(rex), await counted(ada)]).toEqual([
+    [0, 0, 0, 0],
+    [1, 0, 0, 0],
+  ]);
+
+  await decide(reportIds, 'dismiss');
+  const logged = async (staff) =>
+    (await staff.call('staff.log', {})).items
+      .flatMap(({ targetId, action }) => (targetId === rex.id ? action : []))
+      .sort();
+  expect(await logged(rex)).toEqual(['role_granted']);
+  expect(await logged(ada)).toEqual(['application_accepted', 'report_dismissed', 'role_granted']);
 });
