@@ -1,5 +1,6 @@
 import { forfeitPurchases } from '../billing/purchases';
-import { pagesOf } from '../core/firestore';
+import { finishAll } from '../core/faults';
+import { forEachIn } from '../core/firestore';
 import type { PersonalData } from '../core/personalData';
 import type { Server } from '../core/server';
 import { defineJob } from '../jobs/queue';
@@ -15,8 +16,7 @@ export function purgesOf(held: PersonalData[]) {
     async run(server, { userId }) {
       // First, because a chat's seal takes its names from the profiles.
       await partWays.run(server, { userId });
-      const results = await Promise.allSettled(held.map(({ erase }) => erase?.(server, userId)));
-      for (const result of results) if (result.status === 'rejected') throw result.reason;
+      await finishAll(held.map(({ erase }) => erase?.(server, userId)));
     },
   });
 
@@ -32,14 +32,12 @@ export function purgesOf(held: PersonalData[]) {
 
   async function queueClosedProfiles(server: Server): Promise<void> {
     const due = users(server).where('purgeAt', '<=', server.now()).orderBy('purgeAt');
-    for await (const page of pagesOf(due)) {
-      for (const { id: userId } of page) {
-        await changeMember(server, userId, ({ user }, transaction) => {
-          purgeProfile.enqueue(server, transaction, { userId });
-          return { user: { ...user, purgeAt: null } };
-        });
-      }
-    }
+    await forEachIn(due, ({ id: userId }) =>
+      changeMember(server, userId, ({ user }, transaction) => {
+        purgeProfile.enqueue(server, transaction, { userId });
+        return { user: { ...user, purgeAt: null } };
+      }),
+    );
   }
 
   return { purgeProfile, purgeAccount, queueClosedProfiles };

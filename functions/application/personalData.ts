@@ -1,5 +1,5 @@
 import type { User } from '@/domain/member/user';
-import { deleteAll, pagesOf, type Writer } from '../core/firestore';
+import { deleteAll, forEachIn, type Writer } from '../core/firestore';
 import { ownDocument, ownRecords, type PersonalData } from '../core/personalData';
 import { bumpRevision } from '../core/revisions';
 import type { Server } from '../core/server';
@@ -34,8 +34,7 @@ export const personalData: PersonalData = {
     await drafts(server).doc(userId).delete();
     await deleteAll(applications(server).where('userId', '==', userId));
     // Who decided stays in the audit log alone.
-    for await (const page of pagesOf(applications(server).where('reviewerId', '==', userId))) {
-      await Promise.all(page.map(({ ref }) => ref.update({ reviewerId: null })));
-    }
+    const decided = applications(server).where('reviewerId', '==', userId);
+    await forEachIn(decided, (_, ref) => ref.update({ reviewerId: null }));
   },
 };

@@ -2,7 +2,7 @@ import moment from 'moment-timezone';
 import type { Entitlement } from '@/domain/billing/entitlement';
 import { warningFor, warningTime } from '@/domain/billing/warning';
 import type { Member } from '@/domain/member/listing';
-import { pagesOf, type Writer } from '../core/firestore';
+import { forEachIn, type Writer } from '../core/firestore';
 import type { Server } from '../core/server';
 import { entitlements } from '../members/collections';
 import { readMember, saveMember } from '../members/save';
@@ -40,7 +40,5 @@ function warnOfEnd(server: Server, userId: string) {
 
 export async function warnOfEndingPlans(server: Server): Promise<void> {
   const due = entitlements(server).where('warnAt', '<=', server.now()).orderBy('warnAt');
-  for await (const page of pagesOf(due)) {
-    for (const { id } of page) await warnOfEnd(server, id);
-  }
+  await forEachIn(due, ({ userId }) => warnOfEnd(server, userId));
 }

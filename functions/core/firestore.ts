@@ -11,6 +11,8 @@ import type {
   Transaction,
   WithFieldValue,
 } from 'firebase-admin/firestore';
+import { chunks } from '@/domain/lists';
+import { finishAll } from './faults';
 import type { Server } from './server';
 
 /** A transaction or a batch. */
@@ -80,17 +82,35 @@ export function writeChange<Data extends object>(
   else writer.delete(ref);
 }
 
+const WALKED_AT_ONCE = 200;
+
 /** Walks a query of any size, a page at a time. */
 export async function* pagesOf<Data>(
   query: Query<Data>,
-  size = 200,
 ): AsyncGenerator<QueryDocumentSnapshot<Data>[]> {
-  let next: Query<Data> | null = query.limit(size);
+  let next: Query<Data> | null = query;
   while (next) {
-    const docs: QueryDocumentSnapshot<Data>[] = (await next.get()).docs;
+    const docs: QueryDocumentSnapshot<Data>[] = (await next.limit(WALKED_AT_ONCE).get()).docs;
     if (docs.length > 0) yield docs;
-    next = docs.length === size ? query.startAfter(docs.at(-1)).limit(size) : null;
+    next = docs.length === WALKED_AT_ONCE ? query.startAfter(docs.at(-1)) : null;
   }
+}
+
+/** One document's failure holds back none of the others. The first failure is thrown at the end. */
+export async function forEachIn<Data>(
+  query: Query<Data>,
+  work: (data: Data, ref: DocumentReference<Data>) => Promise<unknown>,
+  { atOnce = 10 } = {},
+): Promise<void> {
+  const failures: unknown[] = [];
+  for await (const page of pagesOf(query)) {
+    for (const some of chunks(page, atOnce)) {
+      await finishAll(some.map((found) => work(found.data(), found.ref))).catch((error) =>
+        failures.push(error),
+      );
+    }
+  }
+  if (failures.length > 0) throw failures[0];
 }
 
 export async function deleteAll<Data>(query: Query<Data>): Promise<void> {

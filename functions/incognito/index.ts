@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import { incognitoAgain, settleIncognito } from '@/domain/incognito/lapse';
 import { feature } from '../core/feature';
-import { pagesOf } from '../core/firestore';
+import { forEachIn } from '../core/firestore';
 import { operation } from '../core/operation';
 import { bumpRevision } from '../core/revisions';
 import type { Server } from '../core/server';
@@ -41,9 +41,7 @@ async function settleLapses(server: Server): Promise<void> {
     .where('incognitoUntil', '>', 0)
     .where('incognitoUntil', '<=', server.now())
     .orderBy('incognitoUntil');
-  for await (const page of pagesOf(lapsed)) {
-    for (const { id } of page) await changeMember(server, id, () => ({}));
-  }
+  await forEachIn(lapsed, ({ id }) => changeMember(server, id, () => ({})));
 }
 
 export const incognito = feature({

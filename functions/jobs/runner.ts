@@ -1,13 +1,13 @@
 import * as logger from 'firebase-functions/logger';
 import { MINUTE, SECOND } from '@/domain/time';
-import { pagesOf, readAll } from '../core/firestore';
+import { finishAll } from '../core/faults';
+import { forEachIn, readAll } from '../core/firestore';
 import type { Server } from '../core/server';
 import { features } from '../features';
 import { jobs, type Job } from './queue';
 
 export const JOB_TIME_LIMIT_SECONDS = 540;
 const LEASE = JOB_TIME_LIMIT_SECONDS * SECOND + MINUTE;
-const JOBS_AT_ONCE = 10;
 
 const kinds = new Map(
   features.flatMap((feature) => feature.jobs ?? []).map((job) => [job.kind, job]),
@@ -41,17 +41,11 @@ export async function runJob(server: Server, id: string): Promise<void> {
 
 export async function runDueJobs(server: Server): Promise<void> {
   const due = jobs(server).where('dueAt', '<=', server.now()).orderBy('dueAt');
-  for await (const page of pagesOf(due, JOBS_AT_ONCE)) {
-    await Promise.all(page.map(({ id }) => runJob(server, id)));
-  }
+  await forEachIn(due, (_, { id }) => runJob(server, id));
 }
 
 /** Tidies what has expired, and finishes the jobs that died or were set for later. */
 export async function sweep(server: Server): Promise<void> {
-  const tidied = await Promise.allSettled(
-    features.flatMap((feature) => feature.tidy ?? []).map((tidy) => tidy(server)),
-  );
-  await runDueJobs(server);
-  const failure = tidied.find((result) => result.status === 'rejected');
-  if (failure) throw failure.reason;
+  const steps = features.flatMap((feature) => feature.tidy ?? []);
+  await finishAll(steps.map((tidy) => tidy(server))).finally(() => runDueJobs(server));
 }

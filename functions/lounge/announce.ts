@@ -1,15 +1,13 @@
 import { tierAt } from '@/domain/billing/entitlement';
 import { isNameless } from '@/domain/lounge/sight';
 import { t } from '@/i18n';
-import { pagesOf, readAll } from '../core/firestore';
+import { forEachIn, readAll } from '../core/firestore';
 import type { Server } from '../core/server';
 import { defineJob } from '../jobs/queue';
 import { entitlements, listings } from '../members/collections';
 import { sendPush } from '../notifications/notify';
 import { marks, posts } from './collections';
 import { readAuthors, readReader } from './reader';
-
-const FOLLOWERS_AT_ONCE = 20;
 
 async function isVipMember(server: Server, id: string): Promise<boolean> {
   const [listing, entitlement = null] = await readAll(server.db, [
@@ -49,8 +47,6 @@ export const announceReply = defineJob<{ postId: string; threadId: string }>({
       });
     };
     const followers = marks(server).where('postId', '==', threadId).where('following', '==', true);
-    for await (const page of pagesOf(followers, FOLLOWERS_AT_ONCE)) {
-      await Promise.all(page.map((mark) => tell(mark.data().userId)));
-    }
+    await forEachIn(followers, ({ userId }) => tell(userId));
   },
 });

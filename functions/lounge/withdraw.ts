@@ -1,4 +1,4 @@
-import { pagesOf } from '../core/firestore';
+import { forEachIn } from '../core/firestore';
 import { defineJob } from '../jobs/queue';
 import { marks, posts, readers } from './collections';
 import { eraseOwnPost } from './erase';
@@ -9,18 +9,12 @@ export const withdrawFromLounge = defineJob<{ userId: string }>({
   kind: 'withdrawFromLounge',
   async run(server, { userId }) {
     // One at a time, since many of them may be replies in one thread.
-    for await (const page of pagesOf(posts(server).where('authorId', '==', userId))) {
-      for (const { id } of page) await eraseOwnPost(server, userId, id);
-    }
-    for await (const page of pagesOf(marks(server).where('userId', '==', userId), 20)) {
-      await Promise.all(
-        page.map(async (mark) => {
-          const { postId, appreciated } = mark.data();
-          if (appreciated) await setAppreciation(server, userId, postId, false);
-          await mark.ref.delete();
-        }),
-      );
-    }
+    const written = posts(server).where('authorId', '==', userId);
+    await forEachIn(written, ({ id }) => eraseOwnPost(server, userId, id), { atOnce: 1 });
+    await forEachIn(marks(server).where('userId', '==', userId), async (mark, ref) => {
+      if (mark.appreciated) await setAppreciation(server, userId, mark.postId, false);
+      await ref.delete();
+    });
     await readers(server).doc(userId).delete();
   },
 });

@@ -1,10 +1,9 @@
 import { PHOTO_URL_LIFETIME } from '@/domain/photos';
-import { pagesOf } from '../core/firestore';
+import { forEachIn } from '../core/firestore';
 import type { PersonalData } from '../core/personalData';
 import { requireProvider, type Server } from '../core/server';
 import { discardPhotos, photos, type Photo } from './photos';
 
-const PHOTOS_AT_ONCE = 20;
 const THE_HOUSE = 'house';
 
 /** Without its record, a file that arrived after the purge could never be found. */
@@ -25,8 +24,6 @@ async function letGo(server: Server, photo: Photo): Promise<void> {
 export const personalData: PersonalData = {
   async erase(server, userId) {
     const own = photos(server).where('ownerId', '==', userId);
-    for await (const page of pagesOf(own, PHOTOS_AT_ONCE)) {
-      await Promise.all(page.map((photo) => letGo(server, photo.data())));
-    }
+    await forEachIn(own, (photo) => letGo(server, photo));
   },
 };

@@ -3,7 +3,7 @@ import { waitingSelfie } from '@/domain/selfie/check';
 import { DAY } from '@/domain/time';
 import { sponsorCards } from '../ads';
 import { applications, drafts } from '../application/collections';
-import { pagesOf, readAll } from '../core/firestore';
+import { forEachIn, readAll } from '../core/firestore';
 import type { Server } from '../core/server';
 import { readMember } from '../members/save';
 import { discardPhotos, photos, type Photo } from './photos';
@@ -31,17 +31,15 @@ async function holderOf(server: Server, { key, ownerId, purpose, recipientId }: 
 /** Erases photos that were uploaded and then left out, or never sent. */
 export async function discardUnused(server: Server): Promise<void> {
   const now = server.now();
-  for await (const page of pagesOf(photos(server).where('checkAt', '<=', now).orderBy('checkAt'))) {
-    const batch = server.db.batch();
-    const holders = await Promise.all(page.map((photo) => holderOf(server, photo.data())));
-    // A member's own edit erases what it drops, so only an applicant's photo needs another look.
-    page.forEach(({ ref }, index) =>
-      batch.update(ref, {
-        checkAt: holders[index] === 'applicant' ? now + USE_CHECKED_AFTER : null,
-      }),
-    );
-    const keys = page.filter((_, index) => !holders[index]).map(({ id }) => id);
-    if (keys.length > 0) discardPhotos.enqueue(server, batch, { keys });
-    await batch.commit();
-  }
+  const due = photos(server).where('checkAt', '<=', now).orderBy('checkAt');
+  await forEachIn(due, async (photo, ref) => {
+    const holder = await holderOf(server, photo);
+    await server.db.runTransaction(async (transaction) => {
+      // The same sweep may have just erased it with its chat.
+      if (!(await transaction.get(ref)).exists) return;
+      // A member's own edit erases what it drops, so only an applicant's photo needs another look.
+      transaction.update(ref, { checkAt: holder === 'applicant' ? now + USE_CHECKED_AFTER : null });
+      if (!holder) discardPhotos.enqueue(server, transaction, { keys: [photo.key] });
+    });
+  });
 }

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { Setting } from '@/domain/member/visibility';
 import { DEFAULT_PREFERENCES, type Preferences, type PushEvent } from '@/domain/push';
+import { deliveryFault, finishAll } from '../core/faults';
 import { collection, readAll, type Writer } from '../core/firestore';
 import type { Server } from '../core/server';
 import { defineJob } from '../jobs/queue';
@@ -47,10 +48,12 @@ export const sendPush = defineJob<Notice & { id: string }>({
 
     const excerpt = Array.from(preview).slice(0, PREVIEW_LENGTH).join('');
     const body = wanted.previews && excerpt ? excerpt : event.body;
-    await Promise.all(
+    await finishAll(
       registered.docs.map(async (device) => {
-        if ((await push.send(device.data().token, { ...event, body })) === 'gone')
-          await device.ref.delete();
+        const outcome = await push
+          .send(device.data().token, { ...event, body })
+          .catch((error: unknown) => Promise.reject(deliveryFault('push', error)));
+        if (outcome === 'gone') await device.ref.delete();
       }),
     );
   },

@@ -1,10 +1,8 @@
 import { matches } from '../chat/matches';
-import { pagesOf } from '../core/firestore';
+import { forEachIn } from '../core/firestore';
 import { defineJob } from '../jobs/queue';
 import { changePair } from './change';
 import { directMessages } from './collections';
-
-const PAIRS_AT_ONCE = 10;
 
 /** Ends the matches and waiting requests of someone who was removed or has deleted their account. */
 export const partWays = defineJob<{ userId: string }>({
@@ -16,16 +14,12 @@ export const partWays = defineJob<{ userId: string }>({
     const active = matches(server)
       .where('userIds', 'array-contains', userId)
       .where('active', '==', true);
-    for await (const page of pagesOf(active, PAIRS_AT_ONCE)) {
-      await Promise.all(page.map((match) => leave(match.data().userA, match.data().userB)));
-    }
+    await forEachIn(active, ({ userA, userB }) => leave(userA, userB));
     for (const party of ['fromId', 'toId']) {
       const waiting = directMessages(server)
         .where(party, '==', userId)
         .where('status', '==', 'pending');
-      for await (const page of pagesOf(waiting, PAIRS_AT_ONCE)) {
-        await Promise.all(page.map((request) => leave(request.data().fromId, request.data().toId)));
-      }
+      await forEachIn(waiting, ({ fromId, toId }) => leave(fromId, toId));
     }
   },
 });

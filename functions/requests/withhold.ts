@@ -1,13 +1,11 @@
 import { isDeepStrictEqual } from 'node:util';
 import type { Listing } from '@/domain/member/listing';
-import { pagesOf, type Writer } from '../core/firestore';
+import { forEachIn, type Writer } from '../core/firestore';
 import type { Server } from '../core/server';
 import { defineJob } from '../jobs/queue';
 import { readVisible } from '../members/encounters';
 import { applyEvent } from '../pairs/change';
 import { directMessages, readPair } from '../pairs/collections';
-
-const PAIRS_AT_ONCE = 10;
 
 function review(server: Server, fromId: string, toId: string): Promise<void> {
   return server.db.runTransaction(async (transaction) => {
@@ -30,9 +28,7 @@ export const reviewRequests = defineJob<{ fromId: string; toId?: string }>({
     const waiting = directMessages(server)
       .where('fromId', '==', fromId)
       .where('status', '==', 'pending');
-    for await (const page of pagesOf(waiting, PAIRS_AT_ONCE)) {
-      await Promise.all(page.map((request) => review(server, fromId, request.data().toId)));
-    }
+    await forEachIn(waiting, (request) => review(server, fromId, request.toId));
   },
 });
 

@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import type { SealedChat } from '@/domain/safety/sealedChat';
 import { matches, messages } from '../chat/matches';
-import { pagesOf } from '../core/firestore';
+import { forEachIn, pagesOf } from '../core/firestore';
 import { operation } from '../core/operation';
 import { cursorSchema, readPage } from '../core/paging';
 import type { Server } from '../core/server';
@@ -42,7 +42,5 @@ async function eraseChat(server: Server, { id, userIds }: SealedChat) {
 
 export async function eraseExpiredChats(server: Server): Promise<void> {
   const expired = sealedChats(server).where('expiresAt', '<=', server.now()).orderBy('expiresAt');
-  for await (const page of pagesOf(expired)) {
-    for (const sealed of page) await eraseChat(server, sealed.data());
-  }
+  await forEachIn(expired, (sealed) => eraseChat(server, sealed));
 }

@@ -1,5 +1,6 @@
 import { randomInt } from 'node:crypto';
 import { FieldValue } from 'firebase-admin/firestore';
+import * as logger from 'firebase-functions/logger';
 import * as z from 'zod';
 import { Refusal, refuse } from '@/domain/errors';
 import { utcDate } from '@/domain/profile/age';
@@ -7,6 +8,7 @@ import { CODE_RULES as RULES } from '@/domain/signIn/code';
 import { codeSchema, phoneSchema } from '@/domain/signIn/schema';
 import { MINUTE, SECOND } from '@/domain/time';
 import { t } from '@/i18n';
+import { deliveryFault } from '../core/faults';
 import { collection, readAll } from '../core/firestore';
 import { operation } from '../core/operation';
 import { keyedHash, requireProvider, type Server } from '../core/server';
@@ -70,10 +72,13 @@ export const sendCode = operation({
         expiresAt: now + RULES.window,
       });
     });
-    await Promise.all([
-      budgetRef.set({ sent: FieldValue.increment(1) }, { merge: true }),
-      sms.send(phone, t('signIn.sms', { code })),
-    ]);
+    await budgetRef.set({ sent: FieldValue.increment(1) }, { merge: true });
+    await sms.send(phone, t('signIn.sms', { code })).catch(async (error: unknown) => {
+      logger.error(deliveryFault('sms', error));
+      // Or the next try would be told that a code is on its way.
+      await ref.update({ sentAt: 0 });
+      refuse('codeNotSent');
+    });
     return { phone };
   },
 });

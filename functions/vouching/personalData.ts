@@ -1,5 +1,5 @@
 import { ownView } from '@/domain/vouching/invitation';
-import { deleteAll, pagesOf } from '../core/firestore';
+import { deleteAll, forEachIn } from '../core/firestore';
 import { ownRecords, type PersonalData } from '../core/personalData';
 import type { Server } from '../core/server';
 import { readMember, saveMember } from '../members/save';
@@ -20,9 +20,8 @@ export const personalData: PersonalData = {
   exports: { invitations: ownRecords(invitations, 'memberId', ownView) },
   async erase(server, userId) {
     await deleteAll(invitations(server).where('memberId', '==', userId));
-    for await (const page of pagesOf(vouches(server).where('memberId', '==', userId))) {
-      await Promise.all(page.map(({ id }) => withdrawVouch(server, id)));
-    }
+    const given = vouches(server).where('memberId', '==', userId);
+    await forEachIn(given, ({ applicantId }) => withdrawVouch(server, applicantId));
     await vouches(server).doc(userId).delete();
     await wrongCodes(server).doc(userId).delete();
   },

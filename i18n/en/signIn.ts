@@ -36,6 +36,7 @@ export const text = {
 export const errors = {
   resendTooSoon: 'We just sent a code. You can ask for another in {{seconds}} seconds.',
   tooManyCodes: 'We’ve sent {{limit}} codes to this number. Try again in {{minutes}} min.',
+  codeNotSent: 'We couldn’t text that number. Check that it takes texts, and try again.',
   signInPaused: 'We can’t send codes right now. Please try again later.',
   codeExpired: 'That code has expired or was already used. Ask for a new one.',
   codeWrong_one: 'That code isn’t right. You have one more try.',

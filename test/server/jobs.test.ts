@@ -1,6 +1,10 @@
+import { inspect } from 'node:util';
+import * as logger from 'firebase-functions/logger';
 import { expect, test, vi } from 'vitest';
+import { SEALED_FOR } from '@/domain/safety/sealedChat';
 import { MINUTE } from '@/domain/time';
 import { sweep } from '@/functions/jobs/runner';
+import { community } from '../support/community';
 import { peopleOn } from '../support/people';
 import { createTestServer } from '../support/server';
 
@@ -34,4 +38,37 @@ test('a token that is gone is forgotten', async () => {
   const { server, count } = await acceptWith(async () => 'gone');
   await sweep(server);
   expect(await count('devices')).toBe(0);
+});
+
+test('a record that the sweep cannot tidy holds back none of those behind it', async () => {
+  const { server, members, match, stored } = await community(2);
+  const damaged = server.db.batch();
+  for (let index = 0; index < 10; index++) {
+    damaged.set(server.db.doc(`sealedChats/${index}`), { id: 'damaged', expiresAt: 0 });
+  }
+  await damaged.commit();
+  await members[0].call('chat.unmatch', { matchId: await match(members[0], members[1]) });
+  server.clock.now += SEALED_FOR;
+  await expect(sweep(server)).rejects.toThrow(TypeError);
+  expect([await stored('matches'), await stored('jobs')]).toEqual([[], []]);
+});
+
+test('a text or a push that fails is logged without its number or words, and can be tried again', async () => {
+  const send = async (to, content) => {
+    throw Object.assign(new Error(`Cannot send ${JSON.stringify(content)} to ${to}`), {
+      code: 21211,
+      request: { to, content },
+    });
+  };
+  vi.mocked(logger.error).mockClear();
+  await sweep((await acceptWith(send)).server);
+  const call = peopleOn(createTestServer({ sms: { send } })).callAs(null);
+  for (const phone of ['+14045550123', '+14045550123']) {
+    await expect(call('signIn.sendCode', { phone })).rejects.toMatchObject({ code: 'codeNotSent' });
+  }
+  const logged = vi.mocked(logger.error).mock.calls;
+  expect(logged.map((parts) => parts.at(-1).message)).toEqual(
+    ['push', 'sms', 'sms'].map((name) => `The ${name} provider failed: Error 21211`),
+  );
+  expect(inspect(logged, { depth: null })).not.toMatch(/5550123|Cannot send|content/);
 });
