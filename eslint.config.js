@@ -33,6 +33,42 @@ const noInputOrOutput = {
   message: 'domain/ is pure: pass in what it needs.',
 };
 
+const lacking = (object, properties) =>
+  properties.map((property) => ({ object, property, message: 'Phones lack it.' }));
+const onHermes = {
+  files: [...APP, 'domain', 'i18n'].map((folder) => `${folder}/**/*.{ts,tsx}`),
+  ignores: ['**/*.web.*'],
+  rules: {
+    'no-restricted-globals': [
+      'error',
+      ...[
+        'Buffer',
+        'caches',
+        'crypto',
+        'document',
+        'localStorage',
+        'location',
+        'navigator',
+        'window',
+      ].map((name) => ({ name, message: 'It belongs in a .web twin or on the server.' })),
+    ],
+    'no-restricted-properties': [
+      'error',
+      { property: 'toSorted', message: 'Phones lack it: sort a copy.' },
+      { property: 'localeCompare', message: 'It is slow on phones: share an Intl.Collator.' },
+      ...lacking('AbortSignal', ['any', 'timeout']),
+      ...lacking('Intl', [
+        'DisplayNames',
+        'ListFormat',
+        'Locale',
+        'RelativeTimeFormat',
+        'Segmenter',
+      ]),
+      ...lacking('Object', ['groupBy']),
+    ],
+  },
+};
+
 const border = (folders, patterns) => ({
   files: folders.map((folder) => `${folder}/**/*.{ts,tsx}`),
   rules: {
@@ -78,6 +114,7 @@ module.exports = defineConfig([
       'react-hooks/rules-of-hooks': 'off',
     },
   },
+  onHermes,
   border(SCREENS, [noFirebase, onlyServerTypes, noIconBarrel]),
   border(['services'], [onlyServerTypes]),
   border(['functions'], [noFirebase, noApp]),

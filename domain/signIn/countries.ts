@@ -26,12 +26,13 @@ export function countryOf(region: string | null | undefined): Country {
   return { code, name: NAMES[code] ?? code, dial: `+${getCountryCallingCode(code)}` };
 }
 
+const alphabet = new Intl.Collator('en');
 const COUNTRIES = [
   ...LISTED_FIRST.map(countryOf),
   ...Object.keys(NAMES)
     .filter((code) => isSupportedCountry(code) && !LISTED_FIRST.includes(code))
     .map(countryOf)
-    .sort((a, b) => a.name.localeCompare(b.name)),
+    .sort((a, b) => alphabet.compare(a.name, b.name)),
 ];
 
 /** Finds by the start of any word of a name, by calling code or by ISO code. */
