@@ -1,4 +1,5 @@
 import { Directory, File, Paths } from 'expo-file-system';
+import { Image } from 'expo-image';
 
 const folder = () => new Directory(Paths.document, 'account');
 const fileOf = (name: string) => new File(folder(), name);
@@ -20,4 +21,5 @@ export async function dropFile(name: string): Promise<void> {
 
 export async function dropAllFiles(): Promise<void> {
   if (folder().exists) folder().delete();
+  await Image.clearDiskCache();
 }
