@@ -1,9 +1,7 @@
 import { Share } from 'react-native';
 
-export type Sharing = 'shared' | 'copied' | 'cancelled';
-
-/** Opens the phone's share sheet. Android does not say when it was dismissed. */
-export async function shareText(message: string): Promise<Sharing> {
-  const { action } = await Share.share({ message });
-  return action === Share.sharedAction ? 'shared' : 'cancelled';
+/** Opens the phone's share sheet. */
+export async function shareText(message: string): Promise<{ copied: boolean }> {
+  await Share.share({ message });
+  return { copied: false };
 }

@@ -1,14 +1,13 @@
 import { setStringAsync } from 'expo-clipboard';
-import type { Sharing } from './share';
 
 /** A browser that has no share sheet, or refuses to open it, copies the text. */
-export async function shareText(text: string): Promise<Sharing> {
+export async function shareText(text: string): Promise<{ copied: boolean }> {
   try {
     await navigator.share({ text });
-    return 'shared';
+    return { copied: false };
   } catch (error) {
-    if (error instanceof DOMException && error.name === 'AbortError') return 'cancelled';
-    if (await setStringAsync(text)) return 'copied';
+    if (error instanceof DOMException && error.name === 'AbortError') return { copied: false };
+    if (await setStringAsync(text)) return { copied: true };
     throw error;
   }
 }

@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import { Platform } from 'react-native';
 import { AdPicture } from '@/components/ads/AdPicture';
 import { Tiles } from '@/components/console/Tiles';
 import { Button } from '@/components/ui/Button';
@@ -26,10 +27,12 @@ export function AdSheet({
     error: editor.errorIn(name),
     onChangeText: (text: string) => editor.change({ [name]: text }),
   });
+  const wouldCoverPicker = editor.isPicking && Platform.OS === 'ios';
 
   return (
     <Sheet
       {...sheet}
+      visible={sheet.visible && !wouldCoverPicker}
       title={t(ad ? 'ads.edit' : 'ads.add')}
       action={editor.reset && { label: t('ads.reset'), onPress: editor.reset }}
       footer={<Button label={t('common.save')} loading={editor.isBusy} onPress={editor.submit} />}

@@ -1,13 +1,13 @@
 import { StatusBar } from 'expo-status-bar';
 import X from 'lucide-react-native/icons/x';
 import { StyleSheet, View } from 'react-native';
-import { initialWindowMetrics } from 'react-native-safe-area-context';
 import { Zoomable } from '@/components/chat/Zoomable';
 import { Photo } from '@/components/media/Photo';
 import { IconButton } from '@/components/ui/IconButton';
 import { Layer } from '@/components/ui/Layer';
 import { fixedColors, space } from '@/constants/theme';
 import type { PhotoRef } from '@/domain/photos';
+import { useWindowTop } from '@/hooks/ui/useWindowTop';
 import { t } from '@/i18n';
 
 interface PhotoViewerProps {
@@ -17,6 +17,7 @@ interface PhotoViewerProps {
 }
 
 export function PhotoViewer({ photo, onClose }: PhotoViewerProps) {
+  const top = useWindowTop() + space.lg;
   if (!photo) return null;
   return (
     <Layer label={t('chat.photo')} onClose={onClose}>
@@ -36,7 +37,7 @@ export function PhotoViewer({ photo, onClose }: PhotoViewerProps) {
           label={t('common.close')}
           variant="onPhoto"
           onPress={onClose}
-          style={styles.close}
+          style={[styles.close, { top }]}
         />
       </View>
     </Layer>
@@ -47,8 +48,6 @@ const styles = StyleSheet.create({
   fill: { flex: 1, backgroundColor: fixedColors.black },
   close: {
     position: 'absolute',
-    // The window's own inset: a screen's is zero under the offline banner, which this covers.
-    top: (initialWindowMetrics?.insets.top ?? 0) + space.lg,
     right: space.lg,
     backgroundColor: fixedColors.photoScrim,
   },

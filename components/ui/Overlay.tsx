@@ -7,6 +7,7 @@ import { ToastHost } from '@/components/ui/ToastHost';
 import { fixedColors, motion, space } from '@/constants/theme';
 import { useEased } from '@/hooks/ui/useEased';
 import { useOverlayId, useOverlays } from '@/hooks/ui/useOverlays';
+import { useWindowTop } from '@/hooks/ui/useWindowTop';
 
 interface OverlayProps {
   visible: boolean;
@@ -27,7 +28,8 @@ export function Overlay(props: OverlayProps) {
 
 function Mounted(props: OverlayProps & { onSettle: () => void }) {
   const { visible, label, centered, onClose, onSettle, children } = props;
-  const { top } = useSafeAreaInsets();
+  const top = useWindowTop();
+  const { bottom } = useSafeAreaInsets();
   const id = useOverlayId(visible);
   const covered = useOverlays(({ ids }) => ids.slice(0, -1).includes(id));
   const shown = useEased(visible ? 1 : 0, {
@@ -44,7 +46,12 @@ function Mounted(props: OverlayProps & { onSettle: () => void }) {
         onResponderRelease={() => onClose()}
         style={[styles.backdrop, { opacity: shown }]}
       />
-      <KeyboardAvoidingView behavior="padding" style={visible ? styles.open : styles.closing}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        // The keyboard may cover the room that a sheet leaves for the home bar.
+        keyboardVerticalOffset={centered ? 0 : -bottom}
+        style={visible ? styles.open : styles.closing}
+      >
         <View style={[styles.stage, centered && styles.centered, { paddingTop: top + space.xl }]}>
           {children(shown)}
         </View>

@@ -1,10 +1,11 @@
 import X from 'lucide-react-native/icons/x';
 import { useContext, type ReactNode } from 'react';
-import { Animated, ScrollView, useWindowDimensions, View } from 'react-native';
+import { Animated, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { WideFrameContext } from '@/components/ui/AppFrame';
 import type { Action } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
+import { ShrinkingScrollView } from '@/components/ui/keyboard';
 import { Overlay } from '@/components/ui/Overlay';
 import { Text } from '@/components/ui/Text';
 import { TextButton } from '@/components/ui/TextButton';
@@ -47,7 +48,7 @@ export function Sheet({ visible, onClose, title, action, footer, tall, children 
     <Overlay visible={visible} label={title} centered={isDialog} onClose={onClose}>
       {(shown) => (
         <Animated.View style={[styles.sheet, tall && styles.fill, placement(shown)]}>
-          <View {...(!isDialog && handle)} style={styles.top}>
+          <View collapsable={false} {...(!isDialog && handle)} style={styles.top}>
             {!isDialog && <View style={styles.grabber} />}
             <View style={styles.titleRow}>
               <Text
@@ -64,13 +65,13 @@ export function Sheet({ visible, onClose, title, action, footer, tall, children 
               </View>
             </View>
           </View>
-          <ScrollView
+          <ShrinkingScrollView
             alwaysBounceVertical={false}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={styles.content}
           >
             {children}
-          </ScrollView>
+          </ShrinkingScrollView>
           {footer ? <View style={styles.footer}>{footer}</View> : null}
         </Animated.View>
       )}

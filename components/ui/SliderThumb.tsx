@@ -21,7 +21,8 @@ export function SliderThumb({ scale, value, onChange, style, ...props }: SliderT
   return (
     <View
       accessible
-      role="slider"
+      // iOS gives the role "slider" no trait, so VoiceOver could not move it.
+      accessibilityRole="adjustable"
       tabIndex={0}
       aria-label={label}
       aria-valuemin={min}

@@ -4,7 +4,6 @@ import Info from 'lucide-react-native/icons/info';
 import { useEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import FlashMessage from 'react-native-flash-message';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { ThemeScope } from '@/components/ui/ThemeScope';
@@ -14,6 +13,7 @@ import { layout, radius, shadows, space, themes } from '@/constants/theme';
 import { NATIVE_DRIVER } from '@/hooks/ui/useEased';
 import { useOverlays } from '@/hooks/ui/useOverlays';
 import { useReducedMotion } from '@/hooks/ui/useReducedMotion';
+import { useWindowTop } from '@/hooks/ui/useWindowTop';
 
 const ICONS = { info: Info, success: CircleCheck, danger: CircleAlert };
 const SHORTEST_MS = 4000;
@@ -54,7 +54,7 @@ function Flash({ content }: { content: ToastContent }) {
 
 function ToastCard() {
   const { current } = useToast();
-  const { top } = useSafeAreaInsets();
+  const top = useWindowTop();
   if (!current) return null;
 
   const { message, title, tone = 'info', onPress } = current;

@@ -28,7 +28,7 @@ export function InvitationCard({ invitation }: { invitation: OwnInvitation }) {
   const copy = () => setStringAsync(code).then(tellCopied);
   const share = () =>
     shareText(t('vouching.shared', { name, code, date })).then(
-      (outcome) => outcome === 'copied' && tellCopied(true),
+      ({ copied }) => copied && tellCopied(true),
       () => tellCopied(false),
     );
 

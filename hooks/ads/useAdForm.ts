@@ -44,6 +44,7 @@ export function useAdForm(ad: ListedAd | undefined, onSaved: (id: string) => voi
   const draft = useAdDrafts((drafts) => drafts[slot]);
   const form = draft ?? formOf(ad);
   const [showsErrors, setShowsErrors] = useState(false);
+  const [isPicking, setIsPicking] = useState(false);
   const issues = adSchema.safeParse(form).error?.issues ?? [];
 
   const change = (fields: Partial<AdForm>) =>
@@ -71,8 +72,11 @@ export function useAdForm(ad: ListedAd | undefined, onSaved: (id: string) => voi
     errorIn: (field: AdField) =>
       showsErrors ? issues.find(({ path }) => path[0] === field)?.message : null,
     upload,
+    isPicking,
     async pickPicture() {
+      setIsPicking(true);
       const [picture] = await pickPhotos();
+      setIsPicking(false);
       if (picture) upload.mutate(picture.uri);
     },
     isBusy: save.isPending || upload.isPending,

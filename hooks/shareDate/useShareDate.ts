@@ -8,7 +8,7 @@ import { useDatePlans, type DatePlan } from '@/store/datePlans';
 
 const NO_PLAN: DatePlan = { where: '', when: '' };
 
-export function useShareDate({ id, firstName: name, age, job, city }: Card, onShared: () => void) {
+export function useShareDate({ id, firstName: name, age, job, city }: Card, close: () => void) {
   const plan = useDatePlans((plans) => plans[id]) ?? NO_PLAN;
   const [tried, setTried] = useState(false);
   const clean = { where: cleanLine(plan.where), when: cleanLine(plan.when) };
@@ -17,10 +17,13 @@ export function useShareDate({ id, firstName: name, age, job, city }: Card, onSh
     const isComplete = Boolean(clean.where && clean.when);
     setTried(!isComplete);
     if (!isComplete) return;
+    // On iOS an open sheet would cover the share sheet. The plan is kept for another try.
+    close();
     try {
-      const sharing = await shareText(t('shareDate.message', { name, age, job, city, ...clean }));
-      if (sharing === 'copied') toast(t('shareDate.copied'), { tone: 'success' });
-      if (sharing !== 'cancelled') onShared();
+      const { copied } = await shareText(
+        t('shareDate.message', { name, age, job, city, ...clean }),
+      );
+      if (copied) toast(t('shareDate.copied'), { tone: 'success' });
     } catch {
       toast(t('shareDate.failed'), { tone: 'danger' });
     }

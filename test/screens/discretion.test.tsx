@@ -47,7 +47,8 @@ test('numbers stay in the field until they are saved, and then only what could n
 });
 
 test('a date goes to the phone’s share sheet once it has a place and a time', async () => {
-  const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: Share.sharedAction });
+  // The share sheet stays open, and ours must already be out of its way.
+  const share = jest.spyOn(Share, 'share').mockReturnValue(new Promise(() => {}));
   const onClose = jest.fn();
   const card = sampleCard('Julian', { age: 34, job: 'Architect', city: 'Atlanta' });
   await renderScreen(<ShareDateSheet visible card={card} onClose={onClose} />);

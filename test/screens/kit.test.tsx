@@ -51,7 +51,7 @@ test('the thumbs of a range cannot cross or leave the scale', async () => {
   }
   await renderScreen(Ages);
   for (const name of ['Minimum age', 'Minimum age', 'Maximum age']) {
-    const thumb = screen.getByRole('slider', { name });
+    const thumb = screen.getByRole('adjustable', { name });
     fireEvent(thumb, 'accessibilityAction', { nativeEvent: { actionName: 'increment' } });
     expect(thumb).toHaveAccessibilityValue({ now: 80 });
   }
