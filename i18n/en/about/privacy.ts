@@ -78,8 +78,12 @@ export const privacy: Article = ({ name, email }) => ({
           `is erased after ${INVITATION_KEPT_DAYS} days. If it was used, its words stay with that application until either profile is erased.`,
         ],
         [
-          'When a chat ends, or a request goes without a match,',
+          'When a chat ends,',
           `it’s sealed for ${SEALED_DAYS} days in case of a report, then erased.`,
+        ],
+        [
+          'A request that goes without a match',
+          `can be reported for ${SEALED_DAYS} days. Its words stay, out of sight, until either profile is erased.`,
         ],
         [
           'When you’re declined or removed,',
