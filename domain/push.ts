@@ -1,7 +1,7 @@
 /** The kinds of notification that a member can turn off. */
 export const OPTIONAL_PUSH_KINDS = ['match', 'message', 'request', 'lounge'] as const;
-export type OptionalPushKind = (typeof OPTIONAL_PUSH_KINDS)[number];
-export type PushKind = OptionalPushKind | 'application' | 'account';
+type OptionalPushKind = (typeof OPTIONAL_PUSH_KINDS)[number];
+type PushKind = OptionalPushKind | 'application' | 'account';
 
 export interface PushEvent {
   /** The same when a delivery is repeated, so that a provider can collapse the two. */

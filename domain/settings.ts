@@ -1,5 +1,5 @@
 export const PROVIDER_NAMES = ['billing', 'media', 'push', 'sms', 'apple', 'overlay'] as const;
-export type ProviderName = (typeof PROVIDER_NAMES)[number];
+type ProviderName = (typeof PROVIDER_NAMES)[number];
 
 /** The settings file that a build is made from. It ships inside the app, so it holds no secret. */
 export interface Settings {

@@ -53,40 +53,19 @@ const others = [
   staff,
   vouching,
 ];
-const account = accountOver(others);
+export const features = [accountOver(others), ...others];
 
-export const features = [account, ...others];
+/** Turns a union into an intersection. */
+type AllOf<Each> = (Each extends unknown ? (each: Each) => void : never) extends (
+  all: infer All,
+) => void
+  ? All
+  : never;
+type Merged = AllOf<(typeof features)[number]['operations']>;
+type Operations = { [Name in keyof Merged]: Merged[Name] };
 
-export const operations = {
-  ...account.operations,
-  ...ads.operations,
-  ...application.operations,
-  ...billing.operations,
-  ...chat.operations,
-  ...discover.operations,
-  ...hiding.operations,
-  ...incognito.operations,
-  ...intentions.operations,
-  ...likes.operations,
-  ...lounge.operations,
-  ...media.operations,
-  ...members.operations,
-  ...moderation.operations,
-  ...notifications.operations,
-  ...pause.operations,
-  ...places.operations,
-  ...profile.operations,
-  ...reports.operations,
-  ...requests.operations,
-  ...review.operations,
-  ...safety.operations,
-  ...selfie.operations,
-  ...signIn.operations,
-  ...staff.operations,
-  ...vouching.operations,
-};
+export const operations: Operations = Object.assign({}, ...features.map((each) => each.operations));
 
-type Operations = typeof operations;
 export type OperationName = keyof Operations;
 export type InputOf<Name extends OperationName> = z.input<Operations[Name]['input']>;
 export type ReplyOf<Name extends OperationName> = Awaited<ReturnType<Operations[Name]['run']>>;

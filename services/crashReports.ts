@@ -5,7 +5,7 @@ import { Platform } from 'react-native';
 const ID = /[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}/gi;
 
 /** Touches, logs, routes and requests can all carry names, ids or messages, so none is sent. */
-export function withoutPersonalData({
+function withoutPersonalData({
   breadcrumbs,
   request,
   user,

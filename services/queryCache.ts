@@ -19,7 +19,7 @@ function withoutFailure(query: Stored): Stored {
   };
 }
 
-export function serializeBounded(client: PersistedClient): string {
+function serializeBounded(client: PersistedClient): string {
   let room = MOST_CHARACTERS;
   const queries = client.clientState.queries
     .map(withoutFailure)

@@ -2,7 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 
-export type Scheme = 'system' | 'light' | 'dark';
+type Scheme = 'system' | 'light' | 'dark';
 export type DistanceUnit = 'km' | 'miles';
 
 interface Appearance {

@@ -7,7 +7,7 @@ export interface OwnSwipe {
   action: SwipeAction;
 }
 
-export interface UnsentSwipe {
+interface UnsentSwipe {
   swipe: OwnSwipe;
   takeBack?: () => void;
 }

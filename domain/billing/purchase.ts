@@ -1,5 +1,5 @@
 /** `active` and `grace` give access. `retrying` is a failed payment with no grace left. */
-export type PurchaseState = 'pending' | 'active' | 'grace' | 'retrying' | 'expired' | 'refunded';
+type PurchaseState = 'pending' | 'active' | 'grace' | 'retrying' | 'expired' | 'refunded';
 
 /** All that the store says of one purchase at one moment, in a receipt or an event. */
 export interface Purchase {

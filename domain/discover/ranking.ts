@@ -8,7 +8,7 @@ export interface Candidate {
 }
 
 /** With the 12 rosters that a 50 km circle can touch, this keeps a page within 35 reads. */
-export const DECK_PAGE_SIZE = 15;
+const DECK_PAGE_SIZE = 15;
 const WILD_CARDS = 5;
 const RANKED_CARDS = DECK_PAGE_SIZE - WILD_CARDS;
 

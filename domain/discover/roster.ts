@@ -17,7 +17,7 @@ export interface RosterEntry extends Point {
 }
 
 /** Where one entry belongs, and its stored form. */
-export interface Placement {
+interface Placement {
   group: string;
   key: string;
   value: string;

@@ -39,7 +39,7 @@ export interface LoungePost extends Post {
   hiddenFrom: string[];
 }
 
-export interface Author {
+interface Author {
   id: string;
   firstName: string;
   /** Null when their profile is closed to the reader, as after an unmatch. */

@@ -1,6 +1,6 @@
 import { PROFILE_LIMITS, type Change, type Profile, type ProfileContent } from './profile';
 
-export type ProfileEdit = Partial<Omit<ProfileContent, 'city' | 'region'>>;
+type ProfileEdit = Partial<Omit<ProfileContent, 'city' | 'region'>>;
 
 const REFUSALS_KEPT = 8;
 

@@ -14,12 +14,9 @@ export const pointSchema = z.object({
 });
 
 /** The server names the city itself, so only the id and the position are taken. */
-export const placeSchema = z.object(
-  { ...pointSchema.shape, cityId: z.int() },
-  t('member.invalid.city'),
-);
+const placeSchema = z.object({ ...pointSchema.shape, cityId: z.int() }, t('member.invalid.city'));
 
-export const promptAnswerSchema = z.object({
+const promptAnswerSchema = z.object({
   q: z.enum(PROMPT_IDS, t('member.invalid.prompts')),
   a: lineSchema({ max: LIMITS.answer, tooShort: t('member.invalid.answer') }),
 });

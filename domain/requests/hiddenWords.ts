@@ -1,7 +1,7 @@
 import { t } from '@/i18n';
 import { cleanLine, fold, lengthOf } from '../text';
 
-export const HIDDEN_WORD_LIMITS = { words: 100, letters: 40 } as const;
+const HIDDEN_WORD_LIMITS = { words: 100, letters: 40 } as const;
 
 const EMOJI_VARIANTS = /\uFE0F|[\u{1F3FB}-\u{1F3FF}]/gu;
 

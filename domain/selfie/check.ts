@@ -14,8 +14,8 @@ export const POSES = [
 ] as const;
 export type Pose = (typeof POSES)[number];
 
-export const POSE_MINUTES = 15;
-export const POSES_A_DAY = 3;
+const POSE_MINUTES = 15;
+const POSES_A_DAY = 3;
 
 /** A person's latest try for the Verified badge. It lives on their user. */
 export interface SelfieCheck {

@@ -8,7 +8,7 @@ import { collection, readAll, readQuery } from '../core/firestore';
 import { operation } from '../core/operation';
 import { cursorSchema, readPage } from '../core/paging';
 import type { Server } from '../core/server';
-import { discardPhotos, requireUploaded, signPhotos } from '../media/photos';
+import { discardPhotos, requireUploaded, signPhoto } from '../media/photos';
 import { audit } from '../staff/audit';
 
 const CARDS_IN_ROTATION = 20;
@@ -17,8 +17,7 @@ export const sponsorCards = collection<Ad>('ads');
 
 async function cardOf(server: Server, ad: Ad): Promise<SponsorCard> {
   const { id, sponsor, headline, body, url, photoKey } = ad;
-  const [photo = null] = await signPhotos(server, photoKey ? [photoKey] : []);
-  return { id, sponsor, headline, body, url, photo };
+  return { id, sponsor, headline, body, url, photo: await signPhoto(server, photoKey) };
 }
 
 const current = operation({

@@ -66,6 +66,16 @@ export async function readAll<const Refs extends readonly DocumentReference<unkn
   return snapshots.map((snapshot) => snapshot.data()) as DataOf<Refs>;
 }
 
+/** `readAll`, for ids in one collection. */
+export function readEach<Data>(
+  from: CollectionReference<Data>,
+  ids: string[],
+  transaction?: Transaction,
+): Promise<(Data | undefined)[]> {
+  const refs = ids.map((id) => from.doc(id));
+  return readAll(transaction ?? from.firestore, refs);
+}
+
 export async function readQuery<Data>(query: Query<Data>): Promise<Data[]> {
   return (await query.get()).docs.map((snapshot) => snapshot.data());
 }

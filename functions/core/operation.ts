@@ -14,7 +14,7 @@ export interface Caller {
   tier: Tier;
 }
 
-export type Audience = Access | 'anyone';
+type Audience = Access | 'anyone';
 
 export interface Operation<
   Schema extends z.ZodType = z.ZodType,

@@ -1,6 +1,6 @@
 import { refuse } from '@/domain/errors';
 import { canSee, type Setting } from '@/domain/member/visibility';
-import { readAll } from '../core/firestore';
+import { readAll, readEach } from '../core/firestore';
 import type { Server } from '../core/server';
 import { listings } from '../members/collections';
 import { readRelations } from '../pairs/seen';
@@ -13,13 +13,11 @@ export async function readOutlook(server: Server, viewerId: string) {
   ]);
   if (!viewer) refuse('forbidden');
 
-  const readShown = async (ids: string[], setting: Setting) => {
-    const refs = ids.map((id) => listings(server).doc(id));
-    return (await readAll(server.db, refs))
+  const readShown = async (ids: string[], setting: Setting) =>
+    (await readEach(listings(server), ids))
       .filter((target) => target !== undefined)
       .filter((target) =>
         canSee({ viewer, target, relation: relationWith(target.id) }, setting, server.now()),
       );
-  };
   return { viewer, relationWith, readShown };
 }

@@ -7,7 +7,7 @@ import type { Server } from '../core/server';
  * `hiders/{start of a number's key}`: the listings' hidden numbers turned around, with an entry
  * `{key}_{memberId}` for each. An entry goes when its listing does.
  */
-export interface Hiders {
+interface Hiders {
   entries?: Record<string, true>;
 }
 

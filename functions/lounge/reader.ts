@@ -4,7 +4,7 @@ import type { LoungePost } from '@/domain/lounge/post';
 import { canRead, voiceOf } from '@/domain/lounge/sight';
 import type { Listing } from '@/domain/member/listing';
 import { canSee } from '@/domain/member/visibility';
-import { readAll } from '../core/firestore';
+import { readAll, readEach } from '../core/firestore';
 import { keyedHash, type Server } from '../core/server';
 import { listings } from '../members/collections';
 import { readRelations } from '../pairs/seen';
@@ -21,10 +21,7 @@ export const muteKey = (server: Server, post: LoungePost, userId: string) =>
 /** A look-up of who wrote each post. It finds nobody who is no longer a member. */
 export async function readAuthors(server: Server, written: LoungePost[]) {
   const ids = unique(written.flatMap(({ authorId }) => authorId ?? []));
-  const found = await readAll(
-    server.db,
-    ids.map((id) => listings(server).doc(id)),
-  );
+  const found = await readEach(listings(server), ids);
   return (post: LoungePost) => found.find((listing) => listing?.id === post.authorId);
 }
 

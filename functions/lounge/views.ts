@@ -3,7 +3,7 @@ import { isNameless } from '@/domain/lounge/sight';
 import type { Listing } from '@/domain/member/listing';
 import { readAll } from '../core/firestore';
 import type { Server } from '../core/server';
-import { signPhotos } from '../media/photos';
+import { signPhoto } from '../media/photos';
 import { markRef } from './collections';
 import { readAuthors, type Reader } from './reader';
 
@@ -16,7 +16,7 @@ export async function showPost(
   if (!author) return shownPost(post, 'gone');
   if (isNameless(post, author, server.now())) return shownPost(post, 'nameless');
   const { id, firstName, photoKeys } = author;
-  const [photo = null] = await signPhotos(server, canOpen(author) ? photoKeys.slice(0, 1) : []);
+  const photo = canOpen(author) ? await signPhoto(server, photoKeys[0]) : null;
   return shownPost(post, { id, firstName, photo });
 }
 

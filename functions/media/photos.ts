@@ -1,6 +1,6 @@
 import { refuse } from '@/domain/errors';
 import { PHOTO_URL_LIFETIME, type PhotoPurpose, type SignedPhoto } from '@/domain/photos';
-import { collection, readAll } from '../core/firestore';
+import { collection, readEach } from '../core/firestore';
 import { requireProvider, type Server } from '../core/server';
 import { defineJob } from '../jobs/queue';
 
@@ -33,6 +33,11 @@ export function signPhotos(server: Server, keys: string[]): Promise<SignedPhoto[
   );
 }
 
+export async function signPhoto(server: Server, key: string | null | undefined) {
+  const [photo = null] = await signPhotos(server, key ? [key] : []);
+  return photo;
+}
+
 /** Refuses unless each key is this person's own finished upload, made for this purpose. */
 export async function requireUploaded(
   server: Server,
@@ -40,10 +45,7 @@ export async function requireUploaded(
   keys: string[],
   purpose: PhotoPurpose,
 ): Promise<Photo[]> {
-  const found = await readAll(
-    server.db,
-    keys.map((key) => photos(server).doc(key)),
-  );
+  const found = await readEach(photos(server), keys);
   return Promise.all(
     found.map(async (photo) => {
       const isTheirs = photo?.ownerId === ownerId && photo.purpose === purpose && !photo.takenDown;
@@ -58,10 +60,7 @@ export async function requireUploaded(
 export const discardPhotos = defineJob<{ keys: string[] }>({
   kind: 'discardPhotos',
   async run(server, { keys }) {
-    const found = await readAll(
-      server.db,
-      keys.map((key) => photos(server).doc(key)),
-    );
+    const found = await readEach(photos(server), keys);
     await Promise.all(
       found.map(async (photo) => {
         if (!photo || photo.evidence) return;

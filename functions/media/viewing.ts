@@ -1,7 +1,7 @@
 import { unique } from '@/domain/lists';
 import { hasAccess } from '@/domain/member/access';
 import { canSee } from '@/domain/member/visibility';
-import { readAll } from '../core/firestore';
+import { readEach } from '../core/firestore';
 import type { Caller } from '../core/operation';
 import type { Server } from '../core/server';
 import { readVisible, type Meeting } from '../members/encounters';
@@ -34,12 +34,9 @@ export async function viewableKeys(
   caller: Caller,
   keys: string[],
 ): Promise<string[]> {
-  const found = (
-    await readAll(
-      server.db,
-      unique(keys).map((key) => photos(server).doc(key)),
-    )
-  ).filter((photo) => photo !== undefined);
+  const found = (await readEach(photos(server), unique(keys))).filter(
+    (photo) => photo !== undefined,
+  );
   const otherParty = ({ ownerId, recipientId }: Photo) =>
     ownerId === caller.id ? recipientId : ownerId;
   const otherIds = unique(found.flatMap((photo) => otherParty(photo) ?? []));

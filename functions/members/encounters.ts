@@ -5,7 +5,7 @@ import type { Listing } from '@/domain/member/listing';
 import { canSee, type Encounter, type Setting } from '@/domain/member/visibility';
 import type { Pair } from '@/domain/pair/pair';
 import { relationOf } from '@/domain/pair/relation';
-import { readAll } from '../core/firestore';
+import { readEach } from '../core/firestore';
 import type { Server } from '../core/server';
 import { signPhotos } from '../media/photos';
 import { readPairs } from '../pairs/collections';
@@ -28,10 +28,7 @@ export async function readVisible(
 ): Promise<Meeting[]> {
   if (ids.length === 0) return [];
   const [[viewer, ...targets], pairs] = await Promise.all([
-    readAll(
-      transaction ?? server.db,
-      [viewerId, ...ids].map((id) => listings(server).doc(id)),
-    ),
+    readEach(listings(server), [viewerId, ...ids], transaction),
     readPairs(server, viewerId, ids, transaction),
   ]);
   return pairs.flatMap((pair, index) => {

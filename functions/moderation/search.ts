@@ -5,7 +5,7 @@ import { isPhoneSearch, searchKey } from '@/domain/moderation/search';
 import { contentOf, type Profile } from '@/domain/profile/profile';
 import { idSchema, lineSchema } from '@/domain/schemas';
 import { normalizePhone } from '@/domain/signIn/phone';
-import { readAll } from '../core/firestore';
+import { readEach } from '../core/firestore';
 import { operation } from '../core/operation';
 import { cursorSchema, readPage } from '../core/paging';
 import type { Server } from '../core/server';
@@ -48,10 +48,8 @@ export const search = operation({
       direction: 'desc',
       after,
     });
-    const found = await readAll(
-      server.db,
-      page.items.map(({ id }) => profiles(server).doc(id)),
-    );
+    const ids = page.items.map(({ id }) => id);
+    const found = await readEach(profiles(server), ids);
     const records = page.items.map((user, index) => recordOf(server, user, found[index]));
     return { ...page, items: await Promise.all(records) };
   },

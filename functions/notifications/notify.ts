@@ -20,7 +20,7 @@ export const preferences = collection<Partial<Preferences>>('preferences');
 const NEWEST_DEVICES = 10;
 const PREVIEW_LENGTH = 160;
 
-export interface Notice extends Omit<PushEvent, 'id'> {
+interface Notice extends Omit<PushEvent, 'id'> {
   toId: string;
   /** Its beginning replaces the body for someone who has turned previews on. */
   preview?: string;

@@ -1,11 +1,11 @@
 import type { Transaction } from 'firebase-admin/firestore';
 import { pairId, seenBy, strangers, type Pair } from '@/domain/pair/pair';
 import type { Block, DirectMessage, Swipe } from '@/domain/pair/records';
-import { collection, readAll } from '../core/firestore';
+import { collection, readEach } from '../core/firestore';
 import type { Server } from '../core/server';
 
 /** `pairs/{pairId}`, as whoever changed it last stands in it. */
-export interface StoredPair extends Pair {
+interface StoredPair extends Pair {
   userIds: string[];
 }
 
@@ -24,10 +24,8 @@ export async function readPairs(
   theirIds: string[],
   transaction?: Transaction,
 ): Promise<Pair[]> {
-  const stored = await readAll(
-    transaction ?? server.db,
-    theirIds.map((id) => pairs(server).doc(pairId(myId, id))),
-  );
+  const ids = theirIds.map((id) => pairId(myId, id));
+  const stored = await readEach(pairs(server), ids, transaction);
   return theirIds.map((id, index) => seenBy(myId, stored[index] ?? strangers(myId, id)));
 }
 

@@ -8,7 +8,7 @@ import { readAll, readQuery } from '../core/firestore';
 import { operation } from '../core/operation';
 import { cursorSchema, readPage } from '../core/paging';
 import type { Server } from '../core/server';
-import { signPhotos } from '../media/photos';
+import { signPhoto, signPhotos } from '../media/photos';
 import { users } from '../members/collections';
 import { cases, reports } from '../safety/collections';
 
@@ -29,10 +29,7 @@ export const queue = operation({
     const page = await readPage(cases(server), { by: 'openedAt', direction: 'asc', after });
     const rows = page.items
       .filter(({ id }) => id !== caller.id)
-      .map(async ({ photoKey, ...row }) => {
-        const [photo = null] = await signPhotos(server, photoKey ? [photoKey] : []);
-        return { ...row, photo };
-      });
+      .map(async ({ photoKey, ...row }) => ({ ...row, photo: await signPhoto(server, photoKey) }));
     return { ...page, items: await Promise.all(rows) };
   },
 });

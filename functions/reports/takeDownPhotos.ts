@@ -3,7 +3,7 @@ import { pairId } from '@/domain/pair/pair';
 import type { Report } from '@/domain/safety/report';
 import { t } from '@/i18n';
 import { messages } from '../chat/matches';
-import { readAll } from '../core/firestore';
+import { readAll, readEach } from '../core/firestore';
 import type { Server } from '../core/server';
 import { photos } from '../media/photos';
 
@@ -23,10 +23,7 @@ export async function takeDownPhotos(
       .map(({ id }) => messages(server, pairId(reporterId, targetId)).doc(id)),
   );
   const [stored, sent] = await Promise.all([
-    readAll(
-      transaction,
-      keys.map((key) => photos(server).doc(key)),
-    ),
+    readEach(photos(server), keys, transaction),
     readAll(transaction, carriers),
   ]);
   for (const photo of stored) {

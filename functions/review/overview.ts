@@ -3,7 +3,7 @@ import { utcDate } from '@/domain/profile/age';
 import { OVERVIEW_SPANS, sumOf, type DayTotals } from '@/domain/review/totals';
 import { REPORT_REASONS } from '@/domain/safety/report';
 import { DAY } from '@/domain/time';
-import { readAll, readQuery } from '../core/firestore';
+import { readEach, readQuery } from '../core/firestore';
 import { operation } from '../core/operation';
 import type { Server } from '../core/server';
 import { openReports } from '../reports/queue';
@@ -29,10 +29,7 @@ export const overview = operation({
       utcDate(server.now() - ago * DAY),
     ).reverse();
     const [stored, [oldest], byReason] = await Promise.all([
-      readAll(
-        server.db,
-        dates.map((date) => reviewTotals(server).doc(date)),
-      ),
+      readEach(reviewTotals(server), dates),
       readQuery(pendingApplications(server).orderBy('submittedAt').limit(1)),
       countOpenReports(server, caller.id),
     ]);

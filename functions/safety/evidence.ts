@@ -8,7 +8,7 @@ import {
   type KeptMessage,
 } from '@/domain/safety/report';
 import { messages } from '../chat/matches';
-import { readAll, readQuery } from '../core/firestore';
+import { readEach, readQuery } from '../core/firestore';
 import type { Server } from '../core/server';
 import { photos } from '../media/photos';
 
@@ -26,8 +26,7 @@ export async function readExchange(server: Server, pair: Pair): Promise<KeptMess
 
 /** Keeps the evidence's photos from being erased. It reads, so it comes before the other writes. */
 export async function holdPhotos(server: Server, transaction: Transaction, evidence: Evidence) {
-  const refs = photoKeysIn(evidence).map((key) => photos(server).doc(key));
-  for (const photo of await readAll(transaction, refs)) {
+  for (const photo of await readEach(photos(server), photoKeysIn(evidence), transaction)) {
     if (photo) transaction.update(photos(server).doc(photo.key), { evidence: true });
   }
 }

@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import type { User } from '@/domain/member/user';
 import type { Profile } from '@/domain/profile/profile';
-import { readAll } from '../core/firestore';
+import { readEach } from '../core/firestore';
 import { operation } from '../core/operation';
 import { cursorSchema, readPage } from '../core/paging';
 import type { Server } from '../core/server';
@@ -26,8 +26,8 @@ export const queue = operation({
   async run(server, { after }) {
     const oldestFirst = { by: 'selfieSentAt', direction: 'asc', after } as const;
     const { items, next } = await readPage(pendingSelfies(server), oldestFirst);
-    const refs = items.map(({ id }) => profiles(server).doc(id));
-    const found = await readAll(server.db, refs);
+    const ids = items.map(({ id }) => id);
+    const found = await readEach(profiles(server), ids);
     const cases = await Promise.all(items.map((user, index) => caseOf(server, user, found[index])));
     return { items: cases.flat(), next };
   },

@@ -7,7 +7,7 @@ import { keyedHash, type Server } from '../core/server';
 import { users } from '../members/collections';
 
 /** `identities/{keyed hash of a phone number or Apple id}` */
-export interface Identity {
+interface Identity {
   /** Null once the account is deleted and only the history is kept. */
   userId: string | null;
   history: HistoryEvent[];

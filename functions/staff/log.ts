@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import { unique } from '@/domain/lists';
-import { readAll } from '../core/firestore';
+import { readEach } from '../core/firestore';
 import { operation } from '../core/operation';
 import { cursorSchema, readPage } from '../core/paging';
 import type { Server } from '../core/server';
@@ -10,13 +10,11 @@ import { auditLog } from './audit';
 /** The log holds only ids, so a name goes when its account does. Staff may have no profile. */
 async function readNames(server: Server, ids: string[]) {
   const names = new Map<string | null, string | null>();
-  const found = await readAll(
-    server.db,
-    ids.map((id) => profiles(server).doc(id)),
-  );
+  const found = await readEach(profiles(server), ids);
   for (const profile of found) if (profile) names.set(profile.userId, profile.firstName);
-  const others = ids.filter((id) => !names.has(id)).map((id) => users(server).doc(id));
-  for (const user of await readAll(server.db, others)) if (user) names.set(user.id, user.staffName);
+  const others = ids.filter((id) => !names.has(id));
+  for (const user of await readEach(users(server), others))
+    if (user) names.set(user.id, user.staffName);
   return names;
 }
 

@@ -1,6 +1,6 @@
 import { readAll } from '../core/firestore';
 import type { Server } from '../core/server';
-import { signPhotos } from '../media/photos';
+import { signPhoto } from '../media/photos';
 import { profiles, users } from '../members/collections';
 import { vouches } from './collections';
 
@@ -14,7 +14,7 @@ export async function readVouch(server: Server, applicantId: string) {
     profiles(server).doc(memberId),
   ]);
   if (member?.deletedAt !== null || !profile) return null;
-  const [photo = null] = await signPhotos(server, profile.photoKeys.slice(0, 1));
+  const photo = await signPhoto(server, profile.photoKeys[0]);
   const { firstName, job, city } = profile;
   return { forName, words, firstName, job, city, photo, removed: member.status === 'removed' };
 }

@@ -75,7 +75,6 @@ Questions go to {{name}} at {{email}}.
         'You can delete your account right here, without the app. Sign in so we know it’s yours, and we’ll bring you back to confirm.',
       plan: 'A Deluxe or VIP plan is forfeited, and the store goes on billing until you cancel it there.',
       help: 'Can’t sign in here? Write to us',
-      action: 'Sign in to continue',
     },
     done: {
       title: 'Your account is deleted',

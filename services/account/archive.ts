@@ -7,7 +7,7 @@ import { t } from '@/i18n';
 import { call, type InputOf, type ReplyOf } from '../api';
 import { createArchiveFile } from './archiveFile';
 
-export const ARCHIVE_NAME = 'akoma-my-data.zip';
+const ARCHIVE_NAME = 'akoma-my-data.zip';
 const PHOTOS_AT_ONCE = 4;
 
 export type Archive = Awaited<ReturnType<typeof buildArchive>>;
