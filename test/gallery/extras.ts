@@ -1,8 +1,10 @@
+import { randomUUID } from 'node:crypto';
+
 import { MEMBERS } from '@/dev/community/cast';
 import { localServer } from '@/dev/hub/server';
 import { CARDS_BETWEEN_ADS } from '@/domain/discover/deck';
 import { sendAs } from '@/test/e2e/support/chat';
-import { block, writeTo } from '@/test/support/safety';
+import { block, report, writeTo } from '@/test/support/safety';
 import { SAMPLE_FORM } from '@/test/support/samples';
 
 import type { Extra } from './scene';
@@ -70,6 +72,18 @@ export const wary: Extra = async (people) => {
   await block(her, match);
   await writeTo(writer, her);
   await her.call('requests.decline', { fromId: writer.id });
+  return her;
+};
+
+export const warned: Extra = async (people) => {
+  const [her, moderator] = [await people.createMember(), await people.createStaff('moderator')];
+  await moderator.call('reports.decide', {
+    id: randomUUID(),
+    memberId: her.id,
+    reportIds: [await report(await people.createMember(MALCOLM), her)],
+    outcome: 'warn',
+    note: 'When someone says no, or doesn’t answer, please let that be the answer.',
+  });
   return her;
 };
 

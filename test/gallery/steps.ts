@@ -70,5 +70,5 @@ export const stall = (operation: OperationName) => intercept(operation, () => {}
 
 export const replyTo = (operation: OperationName, reply: unknown) => answer(operation, { reply });
 
-export const fail = (operation: OperationName) =>
-  answer(operation, { refusal: { code: 'internal', details: {} } });
+export const fail = (operation: OperationName, code = 'internal') =>
+  answer(operation, { refusal: { code, details: {} } });

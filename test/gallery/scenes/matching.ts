@@ -11,7 +11,7 @@ export const MATCHING: Scene[] = [
   [justAccepted, '/discover', see('You’re in'), 'accepted', press('Meet the members'),
     'tour-1', press('Next'), 'tour-2', press('Next'), 'tour-3', press('Start discovering'),
     press('Like'), see('Say hello'), 'match', press('Say hello'), see('You matched with'), 'first-chat'],
-  ['Zora', '/discover', 'discover', press('Filters'), 'filters', close, press('Send a direct message'), 'direct-message'],
+  ['Caleb', '/discover', 'discover', press('Filters'), 'filters', close, press('Send a direct message'), 'direct-message'],
   ['Julian', '/discover', press('Filters'), press(/^Browse another city/), fill('Search for a city', 'hou'), see('Houston'), 'another-city'],
   [browser, '/discover', ...passToTheAd, see('Remove ads'), 'ad'],
   ['Zora', '/member/:Malcolm', 'member', press(/^More options/), 'member-menu', press(/^Report/), 'report',

@@ -1,6 +1,6 @@
-import { loner, longApplicant, longMember } from '../extras';
+import { loner, longApplicant, longMember, warned } from '../extras';
 import type { Scene } from '../scene';
-import { fail, fill, offline, press, replyTo, see, stall } from '../steps';
+import { choosePhoto, fail, fill, offline, press, replyTo, see, stall } from '../steps';
 
 // prettier-ignore
 export const STATES: Scene[] = [
@@ -14,6 +14,10 @@ export const STATES: Scene[] = [
   ['Imani', fail('discover.page'), fail('lounge.threads'), '/discover', 'discover-error', press(/^Lounge/), 'lounge-error'],
   ['Julian', '/discover', see('Atlanta'), ...offline, 'discover-offline', press(/^Likes/), 'likes-offline'],
   ['Imani', '/chat/:Marcus', see('grandmother'), ...offline, fill('Message', 'She sounds like mine.'), press('Send'), 'chat-offline'],
+  ['Imani', fail('chat.send', 'forbidden'), '/chat/:Kofi', fill('Message', 'How is the harvest?'), press('Send'), see('Not sent'), 'message-failed'],
+  ['Imani', fail('media.startUpload'), '/edit/photos', press('Add a photo'),
+    choosePhoto('Choose from your photos', 'woman-01-b'), see('Tap to retry'), 'upload-failed'],
+  [warned, '/discover', see('A warning'), 'warning'],
   ['Zora', '/chat/:Julian', 'chat-gone', '/member/:Vince', 'member-gone'],
   ['Imani', replyTo('lounge.threads', { items: [{ id: 'torn' }], next: null }), '/lounge', /TypeError/, see('ran into a problem'), 'crash'],
   [null, '/not-found', 'not-found'],

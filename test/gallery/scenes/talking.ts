@@ -4,7 +4,8 @@ import { choosePhoto, close, fill, press, see } from '../steps';
 // prettier-ignore
 export const TALKING: Scene[] = [
   ['Imani', '/matches', see('Julian'), 'matches', press(/^Requests/), see('Accept'), 'requests',
-    '/chat/:Julian', see('Thursday at seven'), 'chat', press('Julian: Photo'), 'photo', close,
+    '/chat/:Julian', fill('Message', 'Thursday works. Come hungry.'), press('Send'), 'chat',
+    press('Julian: Photo'), 'photo', close,
     press(/^Julian: Thursday/), 'message-menu', close, choosePhoto('Add a photo', 'woman-01-b'), 'attachment'],
   ['Imani', '/chat/:Elijah', see('Tap to see'), 'covered-photo', press(/^More options/), 'chat-menu',
     press(/^Share a date/), 'share-a-date', close, press(/^More options/), press(/^Unmatch/), 'unmatch'],
