@@ -77,15 +77,15 @@ export const fixedColors = {
   onPhoto: '#FFFFFF',
   onPhotoMuted: 'rgba(255, 255, 255, 0.85)',
   onPhotoFaint: 'rgba(255, 255, 255, 0.45)',
-  photoGlass: 'rgba(255, 255, 255, 0.16)',
+  photoGlass: 'rgba(255, 255, 255, 0.14)',
   photoScrim: 'rgba(0, 0, 0, 0.6)',
 };
 
 /** Top to bottom, behind the words on a photo. */
 export const photoGradient = [
-  'rgba(0, 0, 0, 0)',
-  'rgba(0, 0, 0, 0.7)',
-  'rgba(0, 0, 0, 0.92)',
+  'rgba(16, 7, 31, 0)',
+  'rgba(16, 7, 31, 0.76)',
+  'rgba(16, 7, 31, 0.96)',
 ] as const;
 
 /** The figures that stand in for members whom a free member may not see yet. */

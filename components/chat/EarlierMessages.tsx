@@ -9,7 +9,7 @@ import { t } from '@/i18n';
 /** Stands above the first message. */
 export function EarlierMessages({ state, load, name }: Earlier & { name: string }) {
   const note = (text: string) => (
-    <Text variant="caption" tone="muted" align="center">
+    <Text variant="caption" tone="muted" align="center" style={styles.note}>
       {text}
     </Text>
   );
@@ -24,6 +24,7 @@ export function EarlierMessages({ state, load, name }: Earlier & { name: string 
 }
 
 const styles = StyleSheet.create({
+  note: { maxWidth: '100%' },
   slot: {
     minHeight: 56,
     alignItems: 'center',

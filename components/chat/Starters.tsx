@@ -70,7 +70,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: space.sm,
     paddingHorizontal: space.lg,
-    paddingVertical: space.xs,
+    paddingVertical: space.md,
   },
   welcome: { gap: space.xs, marginBottom: space.md },
   arch: { alignSelf: 'center', marginBottom: space.sm },

@@ -1,10 +1,7 @@
 import { usePathname } from 'expo-router';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
-import { Divider } from 'react-native-paper';
 import { ConsolePage, type ConsolePageProps } from '@/components/console/ConsolePage';
 import { Text } from '@/components/ui/Text';
-import { space } from '@/constants/theme';
 import { useIsWide } from '@/hooks/console/useIsWide';
 
 interface DetailPageProps extends Omit<ConsolePageProps, 'back'> {
@@ -12,24 +9,8 @@ interface DetailPageProps extends Omit<ConsolePageProps, 'back'> {
 }
 
 /** The detail half of a `ListDetail`. A phone's header has room only for the title and the way back. */
-export function DetailPage({
-  subtitle,
-  badge,
-  actions,
-  children,
-  footer,
-  ...rest
-}: DetailPageProps) {
+export function DetailPage({ subtitle, badge, actions, children, ...page }: DetailPageProps) {
   const list = usePathname();
-  const page = {
-    ...rest,
-    footer: footer && (
-      <>
-        <Divider bold style={styles.rule} />
-        {footer}
-      </>
-    ),
-  };
   if (useIsWide()) {
     return (
       <ConsolePage
@@ -55,5 +36,3 @@ export function DetailPage({
     </ConsolePage>
   );
 }
-
-const styles = StyleSheet.create({ rule: { marginTop: -space.md, marginBottom: space.xs } });

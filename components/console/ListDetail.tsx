@@ -27,7 +27,8 @@ export function ListDetail<Item extends { id: string }>(props: ListDetailProps<I
   const wide = useIsWide();
   const { selected } = list.selection;
   const detail = selected && <Fragment key={selected.id}>{children(selected)}</Fragment>;
-  const isBare = !above && list.pages.query.data?.items.length === 0;
+  const { data, error, isPaused } = list.pages.query;
+  const isBare = !above && (data ? data.items.length === 0 : error || isPaused);
 
   if (!wide || isBare) {
     return (

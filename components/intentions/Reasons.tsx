@@ -7,13 +7,22 @@ import { radius, space, themes } from '@/constants/theme';
 import type { Card } from '@/domain/member/card';
 import { makeStyles } from '@/hooks/ui/makeStyles';
 
-const REASONS_ON_A_PHOTO = 3;
+const LETTERS_ON_A_PHOTO = 44;
+
+const joined = (reasons: string[]) => reasons.join(' · ');
+
+/** The first reason, and as many more as keep it to about one line. */
+const oneLine = (reasons: string[]) =>
+  reasons.filter(
+    (_, at) => at === 0 || joined(reasons.slice(0, at + 1)).length <= LETTERS_ON_A_PHOTO,
+  );
 
 /** Why two people might suit. Nothing is drawn for two who share nothing. */
 export function Reasons({ card: { shared }, onPhoto }: { card: Card; onPhoto?: boolean }) {
   const styles = useStyles();
-  const reasons = shared && reasonsFor(shared, onPhoto ? REASONS_ON_A_PHOTO : undefined);
-  if (!reasons) return null;
+  const reasons = shared ? reasonsFor(shared) : [];
+  const [first, ...others] = reasons;
+  if (!first) return null;
   return onPhoto ? (
     <View style={styles.line}>
       <Icon icon={Sparkles} size={16} color={themes.plum.colors.gold} />
@@ -23,15 +32,22 @@ export function Reasons({ card: { shared }, onPhoto }: { card: Card; onPhoto?: b
         maxFontSizeMultiplier={1.3}
         style={[styles.words, styles.gilded]}
       >
-        {reasons}
+        {joined(oneLine(reasons))}
       </Text>
     </View>
   ) : (
     <View style={[styles.line, styles.panel]}>
       <Icon icon={Sparkles} size={20} tone="gold" />
-      <Text variant="bodyStrong" tone="gold" style={styles.words}>
-        {reasons}
-      </Text>
+      <View style={styles.words}>
+        <Text variant="heading" style={styles.lead}>
+          {first}
+        </Text>
+        {others.length > 0 && (
+          <Text variant="captionStrong" tone="gold">
+            {joined(others)}
+          </Text>
+        )}
+      </View>
     </View>
   );
 }
@@ -44,6 +60,7 @@ const useStyles = makeStyles(({ colors }) => ({
     borderRadius: radius.md,
     backgroundColor: colors.goldTint,
   },
-  words: { flex: 1 },
+  words: { flex: 1, gap: 2 },
+  lead: { fontSize: 17, lineHeight: 22 },
   gilded: { color: themes.plum.colors.gold },
 }));

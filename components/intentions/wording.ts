@@ -66,11 +66,8 @@ const sharedFaith = (faith: Faith) =>
     ? t(`intentions.shared.${faith}`)
     : t('intentions.shared.faith', { faith: CHOICES.faith.nameOf(faith) });
 
-/** "You both want marriage · Howard · Live jazz", or nothing. A bare name never opens the line. */
-export function reasonsFor(
-  { goal, schools, children, faith, interests }: Traits,
-  most?: number,
-): string {
+/** "You both want marriage", "Howard", "Live jazz". A bare name never comes first. */
+export function reasonsFor({ goal, schools, children, faith, interests }: Traits): string[] {
   const reasons = goal ? [t(`intentions.shared.goal.${goal}`)] : [];
   const addName = (kind: 'school' | 'interest', name: string) =>
     reasons.push(reasons.length > 0 ? name : t(`intentions.shared.${kind}`, { name }));
@@ -79,5 +76,5 @@ export function reasonsFor(
   if (children) reasons.push(t(`intentions.shared.children.${children}`));
   if (faith) reasons.push(sharedFaith(faith));
   for (const interest of interests) addName('interest', interestName(interest));
-  return reasons.slice(0, most).join(' · ');
+  return reasons;
 }

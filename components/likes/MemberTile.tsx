@@ -30,7 +30,7 @@ export function MemberTile({ card, list, onLike }: MemberTileProps) {
       >
         {photo && <Photo photo={photo} />}
       </Touchable>
-      {card.verified && <VerifiedMark />}
+      {card.verified && <VerifiedMark style={styles.verified} />}
       <PhotoCaption style={styles.caption}>
         <Text
           variant="heading"
@@ -61,6 +61,7 @@ const styles = StyleSheet.create({
   tile: { flex: 1, overflow: 'hidden', borderRadius: radius.md },
   photo: { ...StyleSheet.absoluteFillObject, borderRadius: radius.md, outlineOffset: -4 },
   caption: { gap: 0, padding: space.md, paddingTop: space.xxl, pointerEvents: 'none' },
+  verified: { alignSelf: 'flex-start', margin: space.md },
   name: { fontSize: 17, lineHeight: 21 },
   like: { ...shadows.raised, position: 'absolute', top: 6, right: 6 },
 });

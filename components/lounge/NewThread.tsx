@@ -40,7 +40,7 @@ export function NewThread() {
       header={<Header title={t('lounge.form.newThread')} back="/lounge" actions={discard} />}
       footer={
         <>
-          <FieldError message={draft.errorOf() ?? draft.errorOf('topic')} />
+          <FieldError message={draft.errorOf()} />
           <Button label={t('lounge.form.post')} loading={draft.isPending} onPress={draft.submit} />
         </>
       }
@@ -58,6 +58,7 @@ export function NewThread() {
           <TopicChips value={draft.topic} onChange={(topic) => draft.change({ topic })} />
         </View>
       </View>
+      <FieldError message={draft.errorOf('topic')} />
       <PostFields draft={draft} />
     </Screen>
   );

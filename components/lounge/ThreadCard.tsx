@@ -3,7 +3,6 @@ import MessageSquare from 'lucide-react-native/icons/message-square';
 import { View } from 'react-native';
 import { Byline } from '@/components/lounge/Byline';
 import { PostFooter, Tally } from '@/components/lounge/PostFooter';
-import { ThreadFlags } from '@/components/lounge/ThreadFlags';
 import { wordsOf } from '@/components/lounge/wording';
 import { Card } from '@/components/ui/Card';
 import { Pill } from '@/components/ui/Pill';
@@ -17,20 +16,30 @@ import { t } from '@/i18n';
 export function ThreadCard({ thread }: { thread: PostView }) {
   const styles = useStyles();
   const { title, body } = wordsOf(thread);
+  const { pinned, locked, isNew } = thread;
+  const flags = [pinned && 'pinned', locked && 'locked', isNew && 'new'] as const;
   const open = () => router.push(`/lounge/${thread.id}`);
   return (
     <Card role="article" style={styles.card}>
-      {thread.isNew && (
-        <View style={styles.tab}>
-          <Text variant="smallStrong" tone="onPrimary" maxFontSizeMultiplier={1.3}>
-            {t('lounge.new')}
-          </Text>
-        </View>
-      )}
+      <View style={styles.tabs}>
+        {flags.map(
+          (flag) =>
+            flag && (
+              <View key={flag} style={[styles.tab, flag === 'new' && styles.bright]}>
+                <Text
+                  variant="smallStrong"
+                  tone={flag === 'new' ? 'onPrimary' : 'gold'}
+                  maxFontSizeMultiplier={1.3}
+                >
+                  {t(`lounge.${flag}`)}
+                </Text>
+              </View>
+            ),
+        )}
+      </View>
       <Byline linked byActivity post={thread}>
         <Pill tone="neutral" label={t(`lounge.topics.${thread.topic}`)} />
       </Byline>
-      <ThreadFlags thread={thread} />
       <Touchable role="link" onPress={open} style={styles.words}>
         <Text variant="heading">{title}</Text>
         <Text variant="caption" tone="muted" numberOfLines={2}>
@@ -56,13 +65,8 @@ export function ThreadCard({ thread }: { thread: PostView }) {
 
 const useStyles = makeStyles(({ colors }) => ({
   card: { marginTop: 10, marginBottom: 6, paddingTop: 14 },
-  tab: {
-    position: 'absolute',
-    top: -9,
-    right: space.lg,
-    paddingHorizontal: space.sm,
-    borderRadius: radius.pill,
-    backgroundColor: colors.primary,
-  },
+  tabs: { position: 'absolute', top: -9, right: space.lg, flexDirection: 'row', gap: space.xs },
+  tab: { paddingHorizontal: space.sm, borderRadius: radius.pill, backgroundColor: colors.border },
+  bright: { backgroundColor: colors.primary },
   words: { gap: 6 },
 }));

@@ -10,9 +10,12 @@ const WaitingPhoto = memo(Photo);
  * instead of by key, and cannot renew a URL that has expired.
  */
 export function Preload({ photos }: { photos: (PhotoRef | null | undefined)[] }) {
+  const byKey = new Map(photos.flatMap((photo) => (photo ? [[photo.key, photo]] : [])));
   return (
     <View aria-hidden style={styles.unseen}>
-      {photos.map((photo) => photo && <WaitingPhoto key={photo.key} photo={photo} />)}
+      {[...byKey].map(([key, photo]) => (
+        <WaitingPhoto key={key} photo={photo} />
+      ))}
     </View>
   );
 }

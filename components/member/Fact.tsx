@@ -17,6 +17,7 @@ export function Fact({ icon, text, onPhoto }: FactProps) {
       <Text
         tone={onPhoto ? 'onPhoto' : 'default'}
         numberOfLines={onPhoto ? 1 : undefined}
+        maxFontSizeMultiplier={onPhoto ? 1.4 : 2}
         style={styles.text}
       >
         {text}

@@ -6,7 +6,7 @@ import { photoGradient, space } from '@/constants/theme';
 export function PhotoCaption({ style, children }: Pick<ViewProps, 'style' | 'children'>) {
   return (
     <View style={[styles.caption, style]}>
-      <LinearGradient colors={photoGradient} locations={[0, 0.42, 1]} style={styles.shade} />
+      <LinearGradient colors={photoGradient} locations={[0, 0.36, 1]} style={styles.shade} />
       {children}
     </View>
   );
@@ -17,7 +17,7 @@ const styles = StyleSheet.create({
     marginTop: 'auto',
     gap: space.sm,
     padding: space.lg,
-    paddingTop: 2 * space.xxxl,
+    paddingTop: 1.5 * space.xxxl,
     pointerEvents: 'box-none',
   },
   shade: { ...StyleSheet.absoluteFillObject, pointerEvents: 'none' },

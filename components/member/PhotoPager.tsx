@@ -1,8 +1,9 @@
+import { LinearGradient } from 'expo-linear-gradient';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Photo } from '@/components/media/Photo';
 import { Touchable } from '@/components/ui/Touchable';
-import { fixedColors, radius, shadows, space } from '@/constants/theme';
+import { fixedColors, photoGradient, radius, shadows, space } from '@/constants/theme';
 import type { Card } from '@/domain/member/card';
 import { t } from '@/i18n';
 import { haptics } from '@/services/haptics';
@@ -42,6 +43,7 @@ export function PhotoPager({ card, inert }: { card: Card; inert?: boolean }) {
       ))}
       {total > 1 && (
         <>
+          <LinearGradient colors={[photoGradient[1], photoGradient[0]]} style={styles.shade} />
           <View style={styles.marks}>
             {photos.map(({ key }, index) => (
               <View key={key} style={[styles.mark, index === shown && styles.current]} />
@@ -65,6 +67,7 @@ export function PhotoPager({ card, inert }: { card: Card; inert?: boolean }) {
 const styles = StyleSheet.create({
   pager: { ...StyleSheet.absoluteFillObject, flexDirection: 'row' },
   waiting: { opacity: 0 },
+  shade: { position: 'absolute', top: 0, left: 0, right: 0, height: 56, opacity: 0.4 },
   marks: {
     position: 'absolute',
     top: space.md,

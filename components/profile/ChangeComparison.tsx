@@ -52,5 +52,5 @@ export function ChangeComparison({ member, change: { kind, value, photo } }: Cha
 const styles = StyleSheet.create({
   sides: { flexDirection: 'row', gap: space.md },
   side: { flex: 1, gap: space.sm },
-  photo: { width: '100%', aspectRatio: 3 / 4, maxHeight: 440, borderRadius: radius.sm },
+  photo: { width: '100%', aspectRatio: 3 / 4, maxHeight: 380, borderRadius: radius.sm },
 });

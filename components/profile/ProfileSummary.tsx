@@ -2,6 +2,7 @@ import Crown from 'lucide-react-native/icons/crown';
 import { StyleSheet, View } from 'react-native';
 import { Avatar } from '@/components/media/Avatar';
 import { PreviewButton } from '@/components/profile/PreviewButton';
+import { VerifiedMark } from '@/components/selfie/VerifiedBadge';
 import { Pill } from '@/components/ui/Pill';
 import { Text } from '@/components/ui/Text';
 import { space } from '@/constants/theme';
@@ -26,7 +27,10 @@ export function ProfileSummary() {
           <Text variant="caption" tone="muted">
             {card.job} · {card.city}
           </Text>
-          {tier !== 'free' && <Pill tone="gold" icon={Crown} label={t(`common.tiers.${tier}`)} />}
+          <View style={styles.pills}>
+            {tier !== 'free' && <Pill tone="gold" icon={Crown} label={t(`common.tiers.${tier}`)} />}
+            {card.verified && <VerifiedMark />}
+          </View>
         </View>
       </View>
       <View style={styles.preview}>
@@ -42,5 +46,6 @@ const styles = StyleSheet.create({
   wrapping: { flexWrap: 'wrap' },
   person: { flexBasis: 230, flexGrow: 100 },
   preview: { flexGrow: 1 },
+  pills: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
   words: { flex: 1, gap: 2 },
 });

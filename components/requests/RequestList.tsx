@@ -4,7 +4,7 @@ import EyeOff from 'lucide-react-native/icons/eye-off';
 import Search from 'lucide-react-native/icons/search';
 import Star from 'lucide-react-native/icons/star';
 import { useState, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { RequestCard } from '@/components/requests/RequestCard';
 import { MemberReportSheet } from '@/components/safety/MemberReportSheet';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -59,7 +59,9 @@ export function RequestList({ header, search = '' }: { header?: ReactElement; se
         ListHeaderComponentStyle={styles.header}
         ListEmptyComponent={
           <QueryState query={query} skeleton={<SkeletonRows count={3} />}>
-            {() => (search.trim() ? <NobodyNamed /> : <NoRequests />)}
+            {() => (
+              <View style={styles.room}>{search.trim() ? <NobodyNamed /> : <NoRequests />}</View>
+            )}
           </QueryState>
         }
       />
@@ -90,5 +92,6 @@ function NoRequests() {
 const styles = StyleSheet.create({
   list: { paddingHorizontal: space.lg },
   header: { marginHorizontal: -space.lg, paddingBottom: space.sm },
+  room: { paddingTop: space.xxl },
   curtain: { marginBottom: space.md },
 });

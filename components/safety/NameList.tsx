@@ -2,11 +2,11 @@ import { FlashList } from '@shopify/flash-list';
 import type { LucideIcon } from 'lucide-react-native';
 import type { ComponentProps } from 'react';
 import { View } from 'react-native';
-import { Divider } from 'react-native-paper';
 import { Button, type ButtonProps } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Header } from '@/components/ui/Header';
 import { Icon } from '@/components/ui/Icon';
+import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
 import { QueryState } from '@/components/ui/QueryState';
 import { Screen } from '@/components/ui/Screen';
@@ -42,22 +42,24 @@ export function NameList<Item extends NamedMember & { icon?: LucideIcon }>(
   const goBack = useGoBack('/settings');
 
   const renderItem = ({ item }: { item: Item }) => (
-    <ListRow
-      leading={
-        <View aria-hidden style={styles.initial}>
-          {item.icon ? (
-            <Icon icon={item.icon} tone="accent" />
-          ) : (
-            <Text variant="heading" tone="accent" maxFontSizeMultiplier={1}>
-              {Array.from(item.firstName)[0]}
-            </Text>
-          )}
-        </View>
-      }
-      title={item.firstName}
-      subtitle={subtitle(item)}
-      trailing={<Button size="small" variant="secondary" {...action(item)} />}
-    />
+    <ListGroup style={styles.row}>
+      <ListRow
+        leading={
+          <View aria-hidden style={styles.initial}>
+            {item.icon ? (
+              <Icon icon={item.icon} tone="accent" />
+            ) : (
+              <Text variant="heading" tone="accent" maxFontSizeMultiplier={1}>
+                {Array.from(item.firstName)[0]}
+              </Text>
+            )}
+          </View>
+        }
+        title={item.firstName}
+        subtitle={subtitle(item)}
+        trailing={<Button size="small" variant="secondary" {...action(item)} />}
+      />
+    </ListGroup>
   );
 
   return (
@@ -75,7 +77,6 @@ export function NameList<Item extends NamedMember & { icon?: LucideIcon }>(
               keyExtractor={({ id }) => id}
               renderItem={renderItem}
               onEndReached={pages.loadMore}
-              ItemSeparatorComponent={Separator}
               ListHeaderComponent={
                 <Text tone="muted" style={styles.intro}>
                   {intro}
@@ -89,10 +90,9 @@ export function NameList<Item extends NamedMember & { icon?: LucideIcon }>(
   );
 }
 
-const Separator = () => <Divider bold />;
-
 const useStyles = makeStyles(({ colors }) => ({
-  intro: { marginBottom: space.md },
+  intro: { marginBottom: space.lg },
+  row: { marginBottom: space.sm },
   initial: {
     width: INITIAL,
     height: INITIAL,

@@ -3,10 +3,10 @@ import Camera from 'lucide-react-native/icons/camera';
 import Timer from 'lucide-react-native/icons/timer';
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
-import { PictureWithWords } from '@/components/selfie/PictureWithWords';
 import { PoseFigure } from '@/components/selfie/PoseFigure';
 import { Button } from '@/components/ui/Button';
 import { FieldError } from '@/components/ui/FieldError';
+import { Hero } from '@/components/ui/Hero';
 import { Pill } from '@/components/ui/Pill';
 import { Screen } from '@/components/ui/Screen';
 import { radius } from '@/constants/theme';
@@ -22,7 +22,7 @@ export function PoseStep({ header, check }: { header: ReactNode; check: SelfieCh
   const { uri, take, sending } = useSelfie();
   const isSending = sending.isPending || sending.isSuccess;
   const count = minutesLeft(check, useNow());
-  const width = Math.min(WIDEST_PICTURE, useWindowDimensions().height * 0.29);
+  const width = Math.min(WIDEST_PICTURE, useWindowDimensions().height * 0.26);
 
   const footer = uri ? (
     <>
@@ -35,7 +35,8 @@ export function PoseStep({ header, check }: { header: ReactNode; check: SelfieCh
   );
   return (
     <Screen scroll header={header} footer={footer}>
-      <PictureWithWords
+      <Hero
+        fills
         title={t(`selfie.poses.${check.pose}`)}
         message={t(uri ? 'selfie.lookOver' : 'selfie.advice')}
       >
@@ -50,7 +51,7 @@ export function PoseStep({ header, check }: { header: ReactNode; check: SelfieCh
           <PoseFigure pose={check.pose} width={width} />
         )}
         <Pill tone="gold" icon={Timer} label={t('selfie.minutesLeft', { count })} />
-      </PictureWithWords>
+      </Hero>
     </Screen>
   );
 }

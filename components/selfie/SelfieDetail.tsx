@@ -17,11 +17,8 @@ import { serverNow } from '@/services/clock';
 
 export type SelfieCase = ItemOf<'selfie.queue'>;
 
-export const standingOf = ({ status, since }: SelfieCase) =>
-  dotted(
-    t(`moderation.statuses.${status}`),
-    t('selfie.review.waiting', { time: durationOf(serverNow() - since) }),
-  );
+export const waitOf = ({ since }: SelfieCase) =>
+  t('selfie.review.waiting', { time: durationOf(serverNow() - since) });
 
 export function SelfieDetail({ person }: { person: SelfieCase }) {
   const { firstName: name, pose } = person;
@@ -29,7 +26,7 @@ export function SelfieDetail({ person }: { person: SelfieCase }) {
   return (
     <DetailPage
       title={nameAndAge(person)}
-      subtitle={dotted(person.city, standingOf(person))}
+      subtitle={dotted(person.city, t(`moderation.statuses.${person.status}`), waitOf(person))}
       footer={isOwn ? <Banner message={t('errors.ownCase')} /> : <SelfieDecision person={person} />}
     >
       <Card style={styles.pose}>

@@ -2,21 +2,18 @@ import EyeOff from 'lucide-react-native/icons/eye-off';
 import Trash from 'lucide-react-native/icons/trash';
 import User from 'lucide-react-native/icons/user-round';
 import type { ReactNode } from 'react';
-import { Photo } from '@/components/media/Photo';
-import { Fact } from '@/components/member/Fact';
-import { PictureWithWords } from '@/components/selfie/PictureWithWords';
+import { OwnPortrait } from '@/components/member/OwnPortrait';
 import { VerifiedBadge } from '@/components/selfie/VerifiedBadge';
 import { CommitteeNote } from '@/components/status/CommitteeNote';
-import { Arch } from '@/components/ui/Arch';
 import { Button } from '@/components/ui/Button';
-import { Card } from '@/components/ui/Card';
 import { FieldError } from '@/components/ui/FieldError';
+import { Hero } from '@/components/ui/Hero';
+import { Points } from '@/components/ui/Points';
 import { Screen } from '@/components/ui/Screen';
 import { messageOf } from '@/domain/errors';
 import { selfieStage } from '@/domain/selfie/check';
 import { useChange } from '@/hooks/server/useChange';
 import { useMe } from '@/hooks/session/useMe';
-import { useMyCard } from '@/hooks/session/useMyProfile';
 import { useGoBack } from '@/hooks/ui/useGoBack';
 import { t } from '@/i18n';
 import { mayOpen } from '@/services/photos/pick';
@@ -24,7 +21,6 @@ import { mayOpen } from '@/services/photos/pick';
 /** Where the person's check stands, whenever there is no pose to answer. */
 export function SelfieStatus({ header }: { header: ReactNode }) {
   const stage = selfieStage(useMe().user);
-  const photo = useMyCard()?.photos[0];
   const goBack = useGoBack('/');
   const start = useChange('selfie.start', { onError: () => undefined });
   const isTheirTurn = stage !== 'waiting' && stage !== 'verified';
@@ -47,19 +43,19 @@ export function SelfieStatus({ header }: { header: ReactNode }) {
   );
   return (
     <Screen scroll header={header} footer={footer}>
-      <PictureWithWords title={t(`selfie.${stage}.title`)} message={t(`selfie.${stage}.message`)}>
-        <Arch width={168} height={210}>
-          {photo && <Photo photo={photo} />}
-        </Arch>
+      <Hero fills title={t(`selfie.${stage}.title`)} message={t(`selfie.${stage}.message`)}>
+        <OwnPortrait share={0.25} halo={stage === 'verified'} />
         {stage === 'verified' && <VerifiedBadge />}
-      </PictureWithWords>
+      </Hero>
       <CommitteeNote aboutSelfie />
       {stage !== 'refused' && stage !== 'verified' && (
-        <Card>
-          <Fact icon={User} text={t('selfie.promises.person')} />
-          <Fact icon={EyeOff} text={t('selfie.promises.unseen')} />
-          <Fact icon={Trash} text={t('selfie.promises.deleted')} />
-        </Card>
+        <Points
+          points={[
+            [User, t('selfie.promises.person')],
+            [EyeOff, t('selfie.promises.unseen')],
+            [Trash, t('selfie.promises.deleted')],
+          ]}
+        />
       )}
     </Screen>
   );

@@ -1,10 +1,9 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useEffect } from 'react';
-import { Animated, StyleSheet } from 'react-native';
-import { Photo } from '@/components/media/Photo';
+import { Animated, StyleSheet, View } from 'react-native';
+import { OwnPortrait } from '@/components/member/OwnPortrait';
 import { CommitteeNote } from '@/components/status/CommitteeNote';
 import { AppFrame } from '@/components/ui/AppFrame';
-import { Arch } from '@/components/ui/Arch';
 import { Button } from '@/components/ui/Button';
 import { Layer } from '@/components/ui/Layer';
 import { Screen } from '@/components/ui/Screen';
@@ -29,7 +28,6 @@ export function AcceptanceWelcome() {
 function Doorway({ card, onEnter }: { card: Card; onEnter: () => void }) {
   const title = t('status.accepted.title', { name: card.firstName });
   const action = t(usePause().on ? 'status.accepted.pausedAction' : 'status.accepted.action');
-  const [photo] = card.photos;
   const opacity = useEased(1, { from: 0, duration: 2 * motion.slow });
   const scale = opacity.interpolate({ inputRange: [0, 1], outputRange: [0.88, 1] });
   useOverlayId(true);
@@ -41,9 +39,9 @@ function Doorway({ card, onEnter }: { card: Card; onEnter: () => void }) {
         <AppFrame>
           <Screen plum scroll footer={<Button label={action} onPress={onEnter} />}>
             <Animated.View style={[styles.greeting, { opacity, transform: [{ scale }] }]}>
-              <Arch width={200} height={268} style={styles.arch}>
-                {photo && <Photo photo={photo} />}
-              </Arch>
+              <View style={styles.arch}>
+                <OwnPortrait halo share={0.3} />
+              </View>
               <Text variant="overline" tone="gold" align="center">
                 {t('status.accepted.overline')}
               </Text>
@@ -64,5 +62,5 @@ function Doorway({ card, onEnter }: { card: Card; onEnter: () => void }) {
 
 const styles = StyleSheet.create({
   greeting: { flexGrow: 1, justifyContent: 'center', gap: space.md, padding: space.sm },
-  arch: { alignSelf: 'center', marginBottom: space.lg },
+  arch: { alignSelf: 'center', marginTop: 80, marginBottom: space.lg },
 });

@@ -61,6 +61,7 @@ export function Button({
       <Text
         variant={size === 'small' ? 'bodyStrong' : 'button'}
         align="center"
+        maxFontSizeMultiplier={size === 'small' ? 1.4 : 2}
         style={[styles.label, { color: ink }]}
       >
         {label}

@@ -15,7 +15,7 @@ export function FieldError({ message, id }: { message?: string | null; id?: stri
   return (
     <View style={styles.row}>
       <Icon icon={CircleAlert} size={18} tone="danger" />
-      <Text id={id} role="alert" variant="bodyStrong" tone="danger" style={styles.message}>
+      <Text id={id} role="alert" variant="captionStrong" tone="danger" style={styles.message}>
         {message}
       </Text>
     </View>
@@ -23,6 +23,6 @@ export function FieldError({ message, id }: { message?: string | null; id?: stri
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  row: { flexDirection: 'row', gap: space.sm },
   message: { flexShrink: 1 },
 });

@@ -41,6 +41,7 @@ export function Header(props: HeaderProps) {
             role="heading"
             variant={hasBack ? 'heading' : 'title'}
             maxFontSizeMultiplier={1.3}
+            numberOfLines={2}
             {...fit}
             style={narrow && !hasBack && styles.narrowTitle}
           >

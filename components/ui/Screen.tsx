@@ -13,6 +13,7 @@ import { ThemeScope } from '@/components/ui/ThemeScope';
 import { space } from '@/constants/theme';
 import { makeStyles } from '@/hooks/ui/makeStyles';
 import { useBottomInset } from '@/hooks/ui/useBottomInset';
+import { useOverflow } from '@/hooks/ui/useOverflow';
 import { useTheme } from '@/hooks/ui/useTheme';
 
 interface BodyProps {
@@ -85,11 +86,13 @@ function ScrollingBody({ footer, contentStyle, children }: BodyProps) {
   const styles = useStyles();
   const bottom = useBottomInset();
   const [footerHeight, setFooterHeight] = useState(0);
+  const { overflows, measuring } = useOverflow();
   const paddingBottom = space.lg + (footer ? 0 : bottom);
 
   return (
     <>
       <KeyboardAwareScrollView
+        {...measuring}
         bottomOffset={footerHeight + space.xxxl}
         keyboardShouldPersistTaps="handled"
         style={styles.fill}
@@ -101,7 +104,7 @@ function ScrollingBody({ footer, contentStyle, children }: BodyProps) {
         <KeyboardStickyView
           offset={{ opened: bottom }}
           onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
-          style={[styles.footer, { marginBottom: bottom }]}
+          style={[styles.footer, overflows && styles.ruled, { marginBottom: bottom }]}
         >
           {footer}
         </KeyboardStickyView>
@@ -122,4 +125,5 @@ const useStyles = makeStyles(({ colors }) => ({
     paddingVertical: space.md,
     backgroundColor: colors.background,
   },
+  ruled: { boxShadow: `0 -1px 0 ${colors.border}` },
 }));

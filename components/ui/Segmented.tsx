@@ -26,7 +26,12 @@ export function Segmented<Value extends string | number>(props: SegmentedProps<V
             style={styles.target}
           >
             <View style={[styles.segment, selected && styles.selected]}>
-              <Text variant="bodyStrong" tone={selected ? 'default' : 'muted'} style={styles.label}>
+              <Text
+                variant="bodyStrong"
+                tone={selected ? 'default' : 'muted'}
+                maxFontSizeMultiplier={1.4}
+                style={styles.label}
+              >
                 {label}
               </Text>
             </View>

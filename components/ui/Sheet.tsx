@@ -12,6 +12,7 @@ import { TextButton } from '@/components/ui/TextButton';
 import { layout, radius, space } from '@/constants/theme';
 import { makeStyles } from '@/hooks/ui/makeStyles';
 import { useDragToClose } from '@/hooks/ui/useDragToClose';
+import { useOverflow } from '@/hooks/ui/useOverflow';
 import { t } from '@/i18n';
 
 export interface SheetProps {
@@ -26,14 +27,13 @@ export interface SheetProps {
   children: ReactNode;
 }
 
-const LONG_TITLE = 14;
-
 export function Sheet({ visible, onClose, title, action, footer, tall, children }: SheetProps) {
   const styles = useStyles();
   const { width, height } = useWindowDimensions();
   const { bottom } = useSafeAreaInsets();
   const isDialog = useContext(WideFrameContext) && width >= layout.wideFrom;
   const { offset, handle } = useDragToClose(onClose);
+  const { overflows, measuring } = useOverflow();
 
   const placement = (shown: Animated.Value) => {
     if (isDialog) return [styles.dialog, { opacity: shown }];
@@ -53,9 +53,10 @@ export function Sheet({ visible, onClose, title, action, footer, tall, children 
             <View style={styles.titleRow}>
               <Text
                 role="heading"
-                variant={title.length > LONG_TITLE ? 'heading' : 'title'}
+                variant="title"
+                numberOfLines={2}
                 maxFontSizeMultiplier={1.3}
-                style={styles.fill}
+                style={[styles.fill, styles.title]}
               >
                 {title}
               </Text>
@@ -66,13 +67,14 @@ export function Sheet({ visible, onClose, title, action, footer, tall, children 
             </View>
           </View>
           <ShrinkingScrollView
+            {...measuring}
             alwaysBounceVertical={false}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={styles.content}
           >
             {children}
           </ShrinkingScrollView>
-          {footer ? <View style={styles.footer}>{footer}</View> : null}
+          {footer ? <View style={[styles.footer, overflows && styles.ruled]}>{footer}</View> : null}
         </Animated.View>
       )}
     </Overlay>
@@ -99,9 +101,11 @@ const useStyles = makeStyles(({ colors }) => ({
     borderRadius: radius.pill,
     backgroundColor: colors.border,
   },
+  title: { fontSize: 22, lineHeight: 28 },
   titleRow: { flexDirection: 'row', alignItems: 'center', gap: space.md },
   // Close is drawn last but comes first, so that focus lands on it when the sheet opens.
   actions: { flexDirection: 'row-reverse', gap: space.lg },
-  content: { gap: space.lg, padding: 20, paddingTop: space.sm },
-  footer: { gap: space.sm, padding: 20, paddingTop: space.xs },
+  content: { gap: space.lg, padding: 20, paddingTop: space.sm, paddingBottom: space.lg },
+  footer: { gap: space.sm, padding: 20, paddingTop: space.md },
+  ruled: { boxShadow: `0 -1px 0 ${colors.border}` },
 }));

@@ -35,6 +35,7 @@ function Bar({ state, descriptors, navigation, insets }: BottomTabBarProps) {
       onLayout={({ nativeEvent }) => reportHeight?.(nativeEvent.layout.height)}
       style={[styles.dock, { paddingBottom: Math.max(insets.bottom, space.lg) }]}
     >
+      <View style={styles.ground} />
       <View role="tablist" style={styles.bar}>
         {state.routes.map(({ key, name, params }, index) => {
           const options = descriptors[key]?.options;
@@ -62,6 +63,15 @@ const useStyles = makeStyles(({ colors }) => ({
     right: space.lg,
     bottom: 0,
     pointerEvents: 'box-none',
+  },
+  // Keeps scraps of the page from showing under the bar.
+  ground: {
+    position: 'absolute',
+    top: radius.lg,
+    left: -space.lg,
+    right: -space.lg,
+    bottom: 0,
+    backgroundColor: colors.background,
   },
   bar: {
     ...shadows.floating,

@@ -21,6 +21,8 @@ export function Text({ variant = 'body', tone = 'default', align, style, ...prop
   return (
     <PaperText
       maxFontSizeMultiplier={LARGEST_SIZE / typography[variant].fontSize}
+      lineBreakStrategyIOS="standard"
+      textBreakStrategy={align === 'center' ? 'balanced' : 'highQuality'}
       {...props}
       style={[typography[variant], { color }, align && { textAlign: align }, style]}
     />

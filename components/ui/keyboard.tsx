@@ -26,7 +26,10 @@ export function ShrinkingScrollView(props: ScrollViewProps) {
       {...props}
       ref={scroller}
       innerViewRef={content}
-      onLayout={({ nativeEvent }) => showFocusedField(nativeEvent.layout.height)}
+      onLayout={(event) => {
+        props.onLayout?.(event);
+        showFocusedField(event.nativeEvent.layout.height);
+      }}
     />
   );
 }

@@ -60,6 +60,11 @@ export const text = {
     year: { label: 'Year', placeholder: 'YYYY' },
     readBack: '{{date}}. That makes you {{age}}.',
   },
+  examples: {
+    pronouns: 'she/her, he/him, they/them…',
+    job: 'Architect, nurse, founder…',
+    education: 'Howard, the Navy, self-taught…',
+  },
   pronouns: 'Pronouns (optional)',
   genderWords: 'In your own words (optional)',
   genderWordsHint: 'Shown on your profile in place of the choice above.',

@@ -1,8 +1,8 @@
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import { ListDetail, ROW_AVATAR } from '@/components/console/ListDetail';
-import { nameAndAge } from '@/components/console/wording';
+import { dotted, nameAndAge } from '@/components/console/wording';
 import { Avatar } from '@/components/media/Avatar';
-import { SelfieDetail, standingOf } from '@/components/selfie/SelfieDetail';
+import { SelfieDetail, waitOf } from '@/components/selfie/SelfieDetail';
 import { useFreshPhotos } from '@/hooks/console/useFreshPhotos';
 import { useSelection } from '@/hooks/console/useSelection';
 import { useFeed } from '@/hooks/server/useFeed';
@@ -23,7 +23,7 @@ export function SelfiesScreen() {
       selection={selection}
       row={(person) => ({
         title: nameAndAge(person),
-        subtitle: standingOf(person),
+        subtitle: dotted(person.city, waitOf(person)),
         leading: <Avatar photo={person.photos[0]} size={ROW_AVATAR} />,
       })}
       empty={{

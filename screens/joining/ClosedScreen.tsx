@@ -5,6 +5,7 @@ import { CommitteeNote } from '@/components/status/CommitteeNote';
 import { Arch } from '@/components/ui/Arch';
 import { Button } from '@/components/ui/Button';
 import { Header } from '@/components/ui/Header';
+import { Hero } from '@/components/ui/Hero';
 import { Icon } from '@/components/ui/Icon';
 import { Logo } from '@/components/ui/Logo';
 import { Screen } from '@/components/ui/Screen';
@@ -38,15 +39,11 @@ export function ClosedScreen() {
         </>
       }
     >
-      <Arch centered width={104} height={132} style={styles.arch}>
-        <Icon icon={DoorClosed} size={36} tone="accent" />
-      </Arch>
-      <Text role="heading" variant="title" align="center">
-        {t(`status.${outcome}.title`)}
-      </Text>
-      <Text tone="muted" align="center">
-        {t(`status.${outcome}.message`)}
-      </Text>
+      <Hero level={1} title={t(`status.${outcome}.title`)} message={t(`status.${outcome}.message`)}>
+        <Arch centered width={84} height={104}>
+          <Icon icon={DoorClosed} size={30} tone="accent" />
+        </Arch>
+      </Hero>
       <CommitteeNote />
       <Text variant="caption" tone="muted" align="center">
         {t('status.erased', { days: CLOSED_PROFILE_KEPT_FOR / DAY })}
@@ -57,5 +54,4 @@ export function ClosedScreen() {
 
 const styles = StyleSheet.create({
   content: { justifyContent: 'center' },
-  arch: { alignSelf: 'center' },
 });

@@ -78,11 +78,13 @@ test('the tour waits for the welcome, and can be skipped', async () => {
 
 test('a reason never opens with a bare name', () => {
   const nothing = { goal: null, children: null, faith: null, schools: [], interests: [] };
-  expect(reasonsFor(nothing)).toBe('');
-  expect(reasonsFor({ ...nothing, schools: ['Fisk'], faith: 'muslim' })).toBe(
-    'You both went to Fisk · Both Muslim',
-  );
-  expect(reasonsFor({ ...nothing, interests: ['jazz', 'golf', 'film'] }, 2)).toBe(
-    'In common: Live jazz · Golf',
-  );
+  expect(reasonsFor(nothing)).toEqual([]);
+  expect(reasonsFor({ ...nothing, schools: ['Fisk'], faith: 'muslim' })).toEqual([
+    'You both went to Fisk',
+    'Both Muslim',
+  ]);
+  expect(reasonsFor({ ...nothing, interests: ['jazz', 'golf'] })).toEqual([
+    'In common: Live jazz',
+    'Golf',
+  ]);
 });

@@ -22,6 +22,7 @@ export function GenderField({ answers, change, errorAt }: StepForm) {
       <FieldError message={errorAt('gender')} />
       <TextField
         label={t('application.pronouns')}
+        placeholder={t('application.examples.pronouns')}
         error={errorAt('pronouns')}
         autoCapitalize="none"
         value={answers.pronouns}

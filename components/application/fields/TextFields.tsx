@@ -33,10 +33,18 @@ export const NameField = (form: StepForm) => (
 );
 
 export const JobField = (form: StepForm) => (
-  <Line form={form} step="job" autoComplete="organization-title" autoCapitalize="sentences" />
+  <Line
+    form={form}
+    step="job"
+    placeholder={t('application.examples.job')}
+    autoComplete="organization-title"
+    autoCapitalize="sentences"
+  />
 );
 
-export const EducationField = (form: StepForm) => <Line form={form} step="education" />;
+export const EducationField = (form: StepForm) => (
+  <Line form={form} step="education" placeholder={t('application.examples.education')} />
+);
 
 export function AboutField({ answers, change, errorAt }: StepForm) {
   const count = LIMITS.aboutMin - lengthOf(cleanParagraphs(answers.about));
