@@ -11,6 +11,7 @@ import {
 import type { Member } from '@/domain/member/listing';
 import { readAll, readQuery, writeChange } from '../core/firestore';
 import type { Server } from '../core/server';
+import { entitlements } from '../members/collections';
 import { readMember, saveMember } from '../members/save';
 import { purchaseRef, purchases, purchasesOf } from './purchases';
 import { warn, withWarningDue } from './warnings';
@@ -32,12 +33,14 @@ async function readReplaced(server: Server, purchase: Purchase) {
 
 async function entitle(server: Server, transaction: Transaction, owner: Member, latest: Purchase) {
   const { id } = owner.user;
-  const others = (await transaction.get(purchasesOf(server, id))).docs
-    .map((record) => record.data().purchase)
+  const others = (await readQuery(purchasesOf(server, id)))
+    .map((record) => record.purchase)
     .filter((purchase) => purchase.id !== latest.id);
   const held = entitlementFrom(id, [latest, ...others], server.now());
   const entitlement = held && withWarningDue(owner.entitlement, held);
   const saved = await saveMember(server, transaction, owner, { ...owner, entitlement });
+  // Written even when unchanged, so that two changes to one member's purchases never overlap.
+  if (entitlement) transaction.set(entitlements(server).doc(id), entitlement);
   if (held?.paymentFailed && !owner.entitlement?.paymentFailed) warn(server, transaction, saved);
 }
 
