@@ -6,6 +6,7 @@ import { HOUR } from '@/domain/time';
 import { withdrawApplication } from '../application/personalData';
 import { operation } from '../core/operation';
 import { changeMember } from '../members/save';
+import { partWaysNow } from '../pairs/partWays';
 import { releaseIdentity, revokeSignIn } from '../signIn/release';
 import type { purgesOf } from './purge';
 
@@ -30,5 +31,6 @@ export const deletionBy = (purge: ReturnType<typeof purgesOf>['purgeAccount']) =
       });
       // The account is gone either way, and the purge tries this again.
       await revokeSignIn(server, userId).catch(logger.error);
+      await partWaysNow(server, userId);
     },
   });

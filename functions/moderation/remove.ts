@@ -10,7 +10,7 @@ import type { Server } from '../core/server';
 import { withdrawFromLounge } from '../lounge/withdraw';
 import { readMember, saveMember } from '../members/save';
 import { notify } from '../notifications/notify';
-import { partWays } from '../pairs/partWays';
+import { partWays, partWaysNow } from '../pairs/partWays';
 import { recordHistory } from '../signIn/accounts';
 import { audit } from '../staff/audit';
 
@@ -44,9 +44,11 @@ export async function removeMember(
 export const remove = operation({
   access: 'moderator',
   input: removalSchema,
-  run: (server, { userId, note }, caller) =>
-    server.db.runTransaction(async (transaction) => {
+  async run(server, { userId, note }, caller) {
+    await server.db.runTransaction(async (transaction) => {
       const member = await readMember(server, userId, transaction);
       await removeMember(server, transaction, caller.user, member, note);
-    }),
+    });
+    await partWaysNow(server, userId);
+  },
 });

@@ -1,5 +1,7 @@
+import * as logger from 'firebase-functions/logger';
 import { matches } from '../chat/matches';
 import { forEachIn } from '../core/firestore';
+import type { Server } from '../core/server';
 import { defineJob } from '../jobs/queue';
 import { changePair } from './change';
 import { directMessages } from './collections';
@@ -23,3 +25,7 @@ export const partWays = defineJob<{ userId: string }>({
     }
   },
 });
+
+/** Until a match ends, its list still shows the last message. The queued job makes good a failure here. */
+export const partWaysNow = (server: Server, userId: string) =>
+  partWays.run(server, { userId }).catch(logger.error);

@@ -8,6 +8,7 @@ import { bumpRevision } from '../core/revisions';
 import type { Server } from '../core/server';
 import { takeDownPost } from '../lounge/takeDown';
 import { readMember } from '../members/save';
+import { partWaysNow } from '../pairs/partWays';
 import { cases, reports } from '../safety/collections';
 import { carryOut } from './outcomes';
 import { openReportsOf } from './queue';
@@ -81,5 +82,6 @@ export const decide = operation({
       }
     }
     await server.db.runTransaction((transaction) => close(server, transaction, decision, caller));
+    if (decision.outcome === 'remove') await partWaysNow(server, decision.memberId);
   },
 });
