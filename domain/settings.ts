@@ -10,6 +10,8 @@ export interface Settings {
   emulators?: { auth: string; firestore: string };
   /** The iOS bundle id and Android package, which is also the audience of Apple's tokens. */
   bundleId: string;
+  /** Turns on Apple sign-in in browsers: a Services ID, and a return URL registered for it. */
+  appleWeb?: { servicesId: string; returnUrl: string };
   operator: { name: string; email: string };
   sentryDsn?: string;
   /** For each provider, the folder that holds its `app` and `server` halves. */

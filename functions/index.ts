@@ -40,6 +40,7 @@ function connect(): Server {
     providers: { apple, billing, media, push, sms },
     secret: serverSecret.value(),
     bundleId: settings.bundleId,
+    appleWeb: settings.appleWeb,
     now: Date.now,
   };
 }

@@ -12,12 +12,16 @@ export const KEY_SET = {
   keys: [{ ...publicKey.export({ format: 'jwk' }), ...header, use: 'sig' }],
 };
 
-export function signIdentityToken({ appleId, nonce }: { appleId: string; nonce: string }) {
+export function signIdentityToken({
+  appleId,
+  nonce,
+  clientId,
+}: Record<'appleId' | 'nonce' | 'clientId', string>) {
   const user = createHash('sha256').update(appleId).digest('hex').slice(0, 32);
   return new SignJWT({ nonce, nonce_supported: true })
     .setProtectedHeader(header)
     .setIssuer(account.origin)
-    .setAudience(settings.bundleId)
+    .setAudience(clientId)
     .setSubject(`000100.${user}.0001`)
     .setIssuedAt()
     .setExpirationTime('10m')
@@ -25,13 +29,14 @@ export function signIdentityToken({ appleId, nonce }: { appleId: string; nonce: 
 }
 
 /** Whether a request names this app and carries a client secret signed with the team's key. */
-export async function isOurClient(clientId: unknown, clientSecret: unknown) {
+export async function isOurClient(clientId: string, clientSecret: unknown) {
   const secret = await jwtVerify(String(clientSecret), createPublicKey(account.privateKey), {
     algorithms: ['ES256'],
     issuer: account.teamId,
     audience: account.origin,
-    subject: settings.bundleId,
+    subject: clientId,
     requiredClaims: ['iat', 'exp'],
   }).catch(() => null);
-  return clientId === settings.bundleId && secret?.protectedHeader.kid === account.keyId;
+  const ours = [settings.bundleId, settings.appleWeb?.servicesId];
+  return ours.includes(clientId) && secret?.protectedHeader.kid === account.keyId;
 }

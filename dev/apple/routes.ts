@@ -2,12 +2,18 @@ import { Router, urlencoded, type RequestHandler, type Response } from 'express'
 import { randomUUID } from 'node:crypto';
 import * as z from 'zod';
 
+import { settings } from '@/dev/hub/settings';
 import { MINUTE } from '@/domain/time';
 
 import { isOurClient, KEY_SET, signIdentityToken } from './issuer';
 
 const CODE_LIFETIME = 5 * MINUTE;
-const consent = z.object({ appleId: z.string().trim().toLowerCase().min(1), nonce: z.string() });
+const consent = z.object({
+  appleId: z.string().trim().toLowerCase().min(1),
+  nonce: z.string(),
+  clientId: z.string().default(settings.bundleId),
+  redirectUri: z.string().optional(),
+});
 
 const codes = new Map<string, z.infer<typeof consent> & { expiresAt: number }>();
 /** The Apple ID behind each refresh token that has not been revoked. */
@@ -16,12 +22,12 @@ const grants = new Map<string, string>();
 const refuse = (response: Response, error: string) => response.status(400).json({ error });
 
 const clientOnly: RequestHandler = async ({ body }, response, next) =>
-  (await isOurClient(body?.client_id, body?.client_secret))
+  (await isOurClient(String(body?.client_id), body?.client_secret))
     ? next()
     : refuse(response, 'invalid_client');
 
 export const routes = Router()
-  // What iOS does: its sheet, and its list of the Apple IDs that use the app.
+  // What iOS or Apple's page does: its sheet, and its list of the Apple IDs that use the app.
   .post('/apple/authorize', async ({ body }, response) => {
     const given = consent.parse(body);
     const authorizationCode = randomUUID();
@@ -36,7 +42,9 @@ export const routes = Router()
     if (body.grant_type !== 'authorization_code') return refuse(response, 'unsupported_grant_type');
     const given = codes.get(body.code);
     codes.delete(body.code);
-    if (!given || given.expiresAt <= Date.now()) return refuse(response, 'invalid_grant');
+    const isTheirs = given?.clientId === body.client_id && given?.redirectUri === body.redirect_uri;
+    if (!given || !isTheirs || given.expiresAt <= Date.now())
+      return refuse(response, 'invalid_grant');
     const refreshToken = randomUUID();
     grants.set(refreshToken, given.appleId);
     return response.json({

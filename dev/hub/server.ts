@@ -21,5 +21,6 @@ export const localServer: Server = {
   providers: { apple, billing, media, push, sms },
   secret: env('AKOMA_SECRET'),
   bundleId: settings.bundleId,
+  appleWeb: settings.appleWeb,
   now: Date.now,
 };

@@ -2,6 +2,7 @@ import { createHmac } from 'node:crypto';
 import type { Auth } from 'firebase-admin/auth';
 import type { Firestore } from 'firebase-admin/firestore';
 import { refuse } from '@/domain/errors';
+import type { Settings } from '@/domain/settings';
 import type { BillingServer } from '../providers/billing';
 import type { AppleAccount, MediaServer, PushServer, Sms } from '../providers/interfaces';
 
@@ -14,12 +15,11 @@ export interface Providers {
 }
 
 /** Everything that server code takes from outside itself. */
-export interface Server {
+export interface Server extends Pick<Settings, 'bundleId' | 'appleWeb'> {
   db: Firestore;
   auth: Auth;
   providers: Partial<Providers>;
   secret: string;
-  bundleId: string;
   now(): number;
 }
 

@@ -11,15 +11,15 @@ interface Identity {
   /** Null once the account is deleted and only the history is kept. */
   userId: string | null;
   history: HistoryEvent[];
-  /** Kept because Apple requires it to be revoked when the account is deleted. */
-  appleRefreshToken: string | null;
+  /** Refresh tokens by client id, kept because Apple requires them to be revoked on deletion. */
+  appleTokens?: Record<string, string>;
 }
 
 export const identities = collection<Identity>('identities');
 
 export const phoneKey = (server: Server, phone: string) => keyedHash(server, 'phone', phone);
 
-type Credential = { phone: string } | { appleId: string; refreshToken: string };
+type Credential = { phone: string } | { appleId: string; appleTokens: Record<string, string> };
 
 /** The id of the account that a proven credential belongs to, which is made on first use. */
 export function accountFor(server: Server, credential: Credential): Promise<string> {
@@ -35,8 +35,10 @@ export function accountFor(server: Server, credential: Credential): Promise<stri
       const phone = byPhone ? credential.phone : null;
       transaction.create(users(server).doc(id), newUser({ id, phone, identityKey }, server.now()));
     }
-    const appleRefreshToken = byPhone ? null : credential.refreshToken;
-    transaction.set(ref, { userId: id, history: identity?.history ?? [], appleRefreshToken });
+    const apple = !byPhone && {
+      appleTokens: { ...identity?.appleTokens, ...credential.appleTokens },
+    };
+    transaction.set(ref, { userId: id, history: identity?.history ?? [], ...apple });
     return id;
   });
 }

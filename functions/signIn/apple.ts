@@ -44,12 +44,12 @@ export const verifyApple = operation({
   access: 'anyone',
   input: z.object({ identityToken: z.string().max(4096), authorizationCode: z.string().max(1024) }),
   async run(server, { identityToken, authorizationCode }) {
-    const { sub: appleId, nonce } = await verifyIdentityToken(server, identityToken);
+    const { sub: appleId, aud, nonce } = await verifyIdentityToken(server, identityToken);
     await spendNonce(server, nonce);
-    const refreshToken = await exchangeForRefreshToken(server, authorizationCode);
+    const refreshToken = await exchangeForRefreshToken(server, aud, authorizationCode);
     return {
       token: await server.auth.createCustomToken(
-        await accountFor(server, { appleId, refreshToken }),
+        await accountFor(server, { appleId, appleTokens: { [aud]: refreshToken } }),
       ),
     };
   },

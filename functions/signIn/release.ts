@@ -8,10 +8,10 @@ import { identities } from './accounts';
 import { revokeRefreshToken } from './appleApi';
 
 /** A job of its own, so that a purge never waits for Apple. It gives up after about ten days. */
-export const revokeAtApple = defineJob<{ token: string }>({
+export const revokeAtApple = defineJob<{ clientId: string; token: string }>({
   kind: 'revokeAtApple',
   maxAttempts: 1000,
-  run: (server, { token }) => revokeRefreshToken(server, token),
+  run: (server, { clientId, token }) => revokeRefreshToken(server, clientId, token),
 });
 
 /**
@@ -20,10 +20,12 @@ export const revokeAtApple = defineJob<{ token: string }>({
  */
 export async function releaseIdentity(server: Server, transaction: Transaction, user: User) {
   const ref = identities(server).doc(user.identityKey);
-  const [{ history = [], appleRefreshToken: token } = {}] = await readAll(transaction, [ref]);
-  if (token) revokeAtApple.enqueue(server, transaction, { token });
+  const [{ history = [], appleTokens = {} } = {}] = await readAll(transaction, [ref]);
+  for (const [clientId, token] of Object.entries(appleTokens)) {
+    revokeAtApple.enqueue(server, transaction, { clientId, token });
+  }
   if (history.length === 0) transaction.delete(ref);
-  else transaction.set(ref, { userId: null, history, appleRefreshToken: null });
+  else transaction.set(ref, { userId: null, history });
 }
 
 export async function revokeSignIn(server: Server, userId: string): Promise<void> {

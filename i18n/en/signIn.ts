@@ -42,5 +42,6 @@ export const errors = {
   codeWrong_one: 'That code isn’t right. You have one more try.',
   codeWrong_other: 'That code isn’t right. You have {{count}} more tries.',
   tooManyTries: 'That’s {{limit}} wrong codes. Try again in {{minutes}} min.',
+  applePopupBlocked: 'Your browser blocked Apple’s window. Allow pop-ups here, and try again.',
   appleRefused: 'Apple couldn’t confirm that sign-in. Please try again.',
 };

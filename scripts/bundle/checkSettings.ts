@@ -17,6 +17,7 @@ const schema: z.ZodType<Settings> = z.strictObject({
     (id) => id === ios.bundleIdentifier && id === android.package,
     'It must be the iOS bundle id and Android package of app.json',
   ),
+  appleWeb: z.strictObject({ servicesId: text, returnUrl: z.url() }).optional(),
   operator: z.strictObject({ name: text, email: z.email() }),
   sentryDsn: z.url().optional(),
   providers: z.partialRecord(
@@ -39,7 +40,7 @@ export function checkSettings(file: string) {
 const NEEDED = PROVIDER_NAMES.filter((name) => name !== 'overlay' && name !== 'apple');
 
 /** What someone should know before shipping a build made from these settings. */
-export function warningsAbout({ providers, emulators, sentryDsn }: Settings) {
+export function warningsAbout({ providers, emulators, sentryDsn, appleWeb }: Settings) {
   const unset = NEEDED.filter((name) => !providers[name]);
   const local = PROVIDER_NAMES.filter((name) =>
     fromRoot(providers[name] ?? '').startsWith(`${fromRoot('dev')}/`),
@@ -49,6 +50,8 @@ export function warningsAbout({ providers, emulators, sentryDsn }: Settings) {
     local.length > 0 &&
       `These providers come from dev/ and work only with the emulators: ${local.join(', ')}.`,
     emulators !== undefined && 'This build talks to the emulators, not to a Firebase project.',
+    !appleWeb &&
+      'No appleWeb is set, so an Apple account cannot sign in, or be deleted, on the web.',
     !sentryDsn && 'No sentryDsn is set, so crashes are not reported.',
   ].filter((warning) => warning !== false);
 }

@@ -37,6 +37,7 @@ export function createProfile(folder: string, ports: Ports, phone = false) {
     apiUrl: `http://${address}:${ports.functions}/${PROJECT_ID}/us-central1/api`,
     emulators: { auth: `${address}:${ports.auth}`, firestore: `${address}:${ports.firestore}` },
     bundleId: appConfig.expo.ios.bundleIdentifier,
+    appleWeb: { servicesId: 'app.akoma.web', returnUrl: `http://localhost:${ports.app}` },
     operator: { name: 'Akoma', email: 'members@akoma.example' },
     providers: DEV_PROVIDERS,
     providerOptions: { hubUrl },

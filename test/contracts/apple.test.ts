@@ -28,18 +28,21 @@ describe('Apple’s API: dev/apple', () => {
 
   test('exchanges a code once, and only for this app', async () => {
     const { authorizationCode: code } = await authorize();
-    const otherApp = { ...server, bundleId: 'com.example.other' };
-    await expect(exchangeForRefreshToken(otherApp, code)).rejects.toMatchObject(REFUSED);
-    await exchangeForRefreshToken(server, code);
-    await expect(exchangeForRefreshToken(server, code)).rejects.toMatchObject(REFUSED);
+    await expect(exchangeForRefreshToken(server, 'com.example.other', code)).rejects.toMatchObject(
+      REFUSED,
+    );
+    await exchangeForRefreshToken(server, server.bundleId, code);
+    await expect(exchangeForRefreshToken(server, server.bundleId, code)).rejects.toMatchObject(
+      REFUSED,
+    );
   });
 
   test('forgets an Apple ID whose token is revoked', async () => {
     const appleId = `${randomUUID()}@example.com`;
     const { authorizationCode } = await authorize(appleId);
-    const token = await exchangeForRefreshToken(server, authorizationCode);
+    const token = await exchangeForRefreshToken(server, server.bundleId, authorizationCode);
     expect(await askHubAsServer('/apple/authorized')).toContain(appleId);
-    await revokeRefreshToken(server, token);
+    await revokeRefreshToken(server, server.bundleId, token);
     expect(await askHubAsServer('/apple/authorized')).not.toContain(appleId);
   });
 });

@@ -5,11 +5,13 @@ import { provider as apple } from '@/dev/apple/server';
 import { askHubAsServer } from '@/dev/hub/fromServer';
 import { settings } from '@/dev/hub/settings';
 import { MINUTE } from '@/domain/time';
+import { runDueJobs } from '@/functions/jobs/runner';
 import { dispatch } from '@/functions/router';
 import type { AppleCredential } from '@/services/providers/interfaces';
 import { createTestServer, dumpDatabase } from '../support/server';
 
-const server = { ...createTestServer({ apple }), bundleId: settings.bundleId };
+const { bundleId, appleWeb } = settings;
+const server = { ...createTestServer({ apple }), bundleId, appleWeb };
 // The local issuer dates its tokens by the real clock.
 beforeEach(() => void (server.clock.now = Date.now()));
 
@@ -35,6 +37,23 @@ test('an Apple ID is one account, a draft with no phone, and is stored only as a
   const stored = await dumpDatabase(server);
   expect(stored[`users/${id}`]).toMatchObject({ status: 'draft', tier: 'free', phone: null });
   expect(JSON.stringify(stored)).not.toContain(decodeJwt(credential.identityToken).sub);
+});
+
+test('an account made on an iPhone signs in on the web, and deleting it there revokes its tokens', async () => {
+  const appleId = `${randomUUID()}@example.com`;
+  const id = await signIn(await authorize({ appleId }));
+  const inBrowser = await askHubAsServer<AppleCredential>('/apple/authorize', {
+    appleId,
+    nonce: await newNonce(),
+    clientId: appleWeb.servicesId,
+    redirectUri: appleWeb.returnUrl,
+  });
+  expect(await signIn(inBrowser)).toBe(id);
+
+  await dispatch(server, id, 'account.delete', { forfeitsPlan: false });
+  await runDueJobs(server);
+  expect(await askHubAsServer('/apple/authorized')).not.toContain(appleId);
+  expect(JSON.stringify(await dumpDatabase(server))).not.toContain('revokeAtApple');
 });
 
 test('a nonce must be the server’s own, unused and under ten minutes old', async () => {

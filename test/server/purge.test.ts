@@ -62,7 +62,7 @@ async function expectOnlyWhatIsKept({ server, her, photos }: FullMember) {
   expect(all('jobs')).toEqual([]);
   expect(all('purchases')).toMatchObject([{ userId: null, forfeitedAt: expect.any(Number) }]);
   expect(all('identities').filter(({ userId }) => !userId)).toMatchObject([
-    { history: [{ event: 'reported' }], appleRefreshToken: null },
+    { history: [{ event: 'reported' }], userId: null },
   ]);
   const ofOthers = all('profiles').flatMap(({ photoKeys }) => photoKeys);
   expect([...server.files].sort()).toEqual(
