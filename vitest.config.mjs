@@ -8,9 +8,9 @@ const { EXAMPLE_SETTINGS, moduleAliases } = tsx.require(
 
 const aliases = moduleAliases(process.env.AKOMA_SETTINGS ?? EXAMPLE_SETTINGS);
 
-const project = (name, folders, setupFiles = []) => ({
+const project = (name, folders, options) => ({
   extends: true,
-  test: { name, setupFiles, include: folders.map((folder) => `test/${folder}/**/*.test.ts`) },
+  test: { name, ...options, include: folders.map((folder) => `test/${folder}/**/*.test.ts`) },
 });
 
 export default defineConfig({
@@ -23,11 +23,10 @@ export default defineConfig({
     hookTimeout: 120_000,
     projects: [
       project('domain', ['domain']),
-      project(
-        'server',
-        ['server', 'rules', 'contracts', 'soak'],
-        ['test/support/enforceIndexes.ts'],
-      ),
+      project('server', ['server', 'rules', 'contracts', 'soak'], {
+        isolate: false,
+        setupFiles: ['test/support/serverSetup.ts'],
+      }),
       project('release', ['release']),
     ],
   },

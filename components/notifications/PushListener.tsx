@@ -1,8 +1,7 @@
 import { provider as push } from '@provider/push/app';
 import { router, usePathname } from 'expo-router';
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect, useRef } from 'react';
 import { toast } from '@/components/ui/toast';
-import type { PushEvent } from '@/domain/push';
 import { handPushTokenTo } from '@/services/notifications/token';
 import { useConnection } from '@/store/connection';
 import { useSession } from '@/store/session';
@@ -12,19 +11,22 @@ export function PushListener() {
   const userId = useSession((session) => session.userId);
   const connected = useConnection(({ online, reachable }) => online && reachable);
   const pathname = usePathname();
+  const openPath = useRef(pathname);
 
-  const receive = useEffectEvent(({ title, body, path }: PushEvent, opened: boolean) => {
-    if (path === pathname) return;
-    const open = () => router.navigate(path);
-    if (opened) open();
-    else toast(body, { title, onPress: open });
-  });
-
+  useEffect(() => {
+    openPath.current = pathname;
+  }, [pathname]);
   useEffect(() => {
     if (connected && userId !== undefined) handPushTokenTo(userId);
   }, [connected, userId]);
   useEffect(() => {
-    if (userId) return push?.onMessage((event, opened) => receive(event, opened));
+    if (!userId) return;
+    return push?.onMessage(({ title, body, path }, opened) => {
+      if (path === openPath.current) return;
+      const open = () => router.navigate(path);
+      if (opened) open();
+      else toast(body, { title, onPress: open });
+    });
   }, [userId]);
 
   return null;

@@ -12,7 +12,7 @@ import { phoneKey } from '../signIn/accounts';
 const add = operation({
   access: 'signedIn',
   input: z.object({ phones: z.array(phoneSchema).min(1).max(limit) }),
-  hourlyLimit: 300,
+  hourlyLimit: 200,
   turn: (_input, caller) => caller.id,
   async run(server, { phones }, caller) {
     const keys = phones.map((phone) => numberKeyOf(phoneKey(server, phone)));
@@ -28,7 +28,7 @@ const add = operation({
 const remove = operation({
   access: 'signedIn',
   input: z.object({ keys: z.array(z.hex().length(NUMBER_KEY_LENGTH)).max(limit) }),
-  hourlyLimit: 300,
+  hourlyLimit: 200,
   turn: (_input, caller) => caller.id,
   async run(server, { keys }, caller) {
     await changeMember(server, caller.id, ({ user }) => ({

@@ -97,6 +97,7 @@ test('a member changes their settings, which outlast a reload, and exports their
     'applications.json',
     'devices.json',
     'profile.json',
+    'selfie-check.json',
     'settings.json',
   ];
   expect(Object.keys(files).sort()).toEqual([...texts, ...photos].sort());

@@ -48,22 +48,22 @@ test('a past match is reported, a moderator removes them, and the reporter hears
   openAs,
 }) => {
   const zora = await people.createMember({ firstName: 'Zora' });
-  const rex = await people.createMember({ firstName: 'Rex', gender: 'man' });
-  const matchId = await people.match(zora, rex);
-  await rex.call('chat.send', { id: randomUUID(), matchId, text: 'I know where you work.' });
-  await rex.call('chat.unmatch', { matchId });
+  const dorian = await people.createMember({ firstName: 'Dorian', gender: 'man' });
+  const matchId = await people.match(zora, dorian);
+  await dorian.call('chat.send', { id: randomUUID(), matchId, text: 'I know where you work.' });
+  await dorian.call('chat.unmatch', { matchId });
   const [reporter, desk] = await Promise.all([
     openAs(zora, { path: '/settings/past-matches' }),
     openAs(await people.createStaff('moderator'), { viewport: { width: 1280, height: 1600 } }),
   ]);
   await expect(desk.getByText('Oldest first, by member')).toBeVisible();
 
-  await reporter.getByRole('button', { name: 'Report Rex' }).click();
+  await reporter.getByRole('button', { name: 'Report Dorian' }).click();
   await reporter.getByRole('radio', { name: /^Harassment/ }).click();
   await reporter.getByRole('textbox').fill('He frightened me, then unmatched.');
   await reporter.getByRole('button', { name: 'Send report' }).click();
 
-  await desk.getByRole('button', { name: /^Rex Harassment/ }).click();
+  await desk.getByRole('button', { name: /^Dorian Harassment/ }).click();
   const report = desk.getByRole('article', { name: 'Reported by Zora' });
   await expect(report).toContainText('He frightened me, then unmatched.');
   await expect(report).toContainText('I know where you work.');
@@ -71,7 +71,7 @@ test('a past match is reported, a moderator removes them, and the reporter hears
   await desk.getByRole('checkbox', { name: 'Harassment' }).click();
   await desk.getByRole('button', { name: 'Remove from Akoma' }).click();
   await expect(desk.getByText('I know where you work.')).toBeHidden();
-  expect((await rex.read()).user.status).toBe('removed');
+  expect((await dorian.read()).user.status).toBe('removed');
 
   await reporter.goto('/discover');
   await expect(reporter.getByText('Your report was handled')).toBeVisible();

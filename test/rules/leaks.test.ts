@@ -173,6 +173,10 @@ test.each(Object.keys(VIEWERS))(
 
     async function callEach(operations, targets) {
       for (const [name, operation] of operations) {
+        // A caller who is turned away before the input is read gets that answer to every input.
+        const atTheDoor = await attempt(scene.viewer, name, null);
+        hear(name, atTheDoor);
+        if (atTheDoor.code !== 'invalidInput') continue;
         for (const input of inputsFor(name, operation, targets, random)) {
           const answer = await attempt(scene.viewer, name, input);
           hear(name, answer);

@@ -15,6 +15,7 @@ for (const method of ['runQuery', 'runAggregationQuery']) {
     if (index) missing.add(describeMissing(index));
     return send.call(this, request, ...rest);
   };
+  afterAll(() => void (client[method] = send));
 }
 
 afterAll(() => expect([...missing]).toEqual([]));
