@@ -9,12 +9,14 @@ import { makeStyles } from '@/hooks/ui/makeStyles';
 import { useEased } from '@/hooks/ui/useEased';
 
 const SEAL_SIZE = 68;
+const BELOW_PORTRAITS = 220;
 
 /** Two doorways that lean together, and the heart that seals them. */
 export function MatchPortraits({ mine, theirs }: { mine?: PhotoRef; theirs?: PhotoRef }) {
   const styles = useStyles();
   const window = useWindowDimensions();
-  const width = Math.min(0.41 * Math.min(window.width, layout.phoneWidth), 0.19 * window.height);
+  const room = window.height - BELOW_PORTRAITS;
+  const width = Math.min(0.41 * Math.min(window.width, layout.phoneWidth), 0.26 * room);
   const arrived = useEased(1, { from: 0, duration: 2 * motion.slow });
   const between = (outputRange: number[] | string[]) =>
     arrived.interpolate({ inputRange: [0, 1], outputRange });

@@ -1,25 +1,27 @@
 import Sparkles from 'lucide-react-native/icons/sparkles';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { reasonsFor } from '@/components/intentions/wording';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
-import { radius, space, themes } from '@/constants/theme';
+import { layout, radius, space, themes } from '@/constants/theme';
 import type { Card } from '@/domain/member/card';
 import { makeStyles } from '@/hooks/ui/makeStyles';
 
-const LETTERS_ON_A_PHOTO = 44;
+const BESIDE_THE_LINE = 86;
+const LETTER_WIDTH = 6.8;
 
 const joined = (reasons: string[]) => reasons.join(' · ');
 
 /** The first reason, and as many more as keep it to about one line. */
-const oneLine = (reasons: string[]) =>
-  reasons.filter(
-    (_, at) => at === 0 || joined(reasons.slice(0, at + 1)).length <= LETTERS_ON_A_PHOTO,
-  );
+function oneLine(reasons: string[], windowWidth: number) {
+  const letters = (Math.min(windowWidth, layout.phoneWidth) - BESIDE_THE_LINE) / LETTER_WIDTH;
+  return reasons.filter((_, at) => at === 0 || joined(reasons.slice(0, at + 1)).length <= letters);
+}
 
 /** Why two people might suit. Nothing is drawn for two who share nothing. */
 export function Reasons({ card: { shared }, onPhoto }: { card: Card; onPhoto?: boolean }) {
   const styles = useStyles();
+  const { width } = useWindowDimensions();
   const reasons = shared ? reasonsFor(shared) : [];
   const [first, ...others] = reasons;
   if (!first) return null;
@@ -32,7 +34,7 @@ export function Reasons({ card: { shared }, onPhoto }: { card: Card; onPhoto?: b
         maxFontSizeMultiplier={1.3}
         style={[styles.words, styles.gilded]}
       >
-        {joined(oneLine(reasons))}
+        {joined(oneLine(reasons, width))}
       </Text>
     </View>
   ) : (

@@ -51,8 +51,6 @@ export function ProfileDetails({ card, promptAction }: ProfileDetailsProps) {
         </Text>
         <Text>{card.about}</Text>
       </Panel>
-      <IntentionsCard intentions={card.intentions} />
-      <InterestsCard interests={card.intentions.interests} shared={card.shared?.interests} />
       {rows.map((prompt, index) => (
         <Fragment key={index}>
           {prompt && (
@@ -61,6 +59,15 @@ export function ProfileDetails({ card, promptAction }: ProfileDetailsProps) {
             </PromptCard>
           )}
           <NumberedPhoto card={card} index={index + 1} />
+          {index === 0 && (
+            <>
+              <IntentionsCard intentions={card.intentions} />
+              <InterestsCard
+                interests={card.intentions.interests}
+                shared={card.shared?.interests}
+              />
+            </>
+          )}
         </Fragment>
       ))}
     </View>

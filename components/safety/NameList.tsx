@@ -1,7 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import type { LucideIcon } from 'lucide-react-native';
 import type { ComponentProps } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Button, type ButtonProps } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Header } from '@/components/ui/Header';
@@ -19,6 +19,7 @@ import { useGoBack } from '@/hooks/ui/useGoBack';
 import { t } from '@/i18n';
 
 const INITIAL = 44;
+const ROOM_FOR_AN_INITIAL = 360;
 
 interface NameListProps<Item> {
   title: string;
@@ -39,21 +40,24 @@ export function NameList<Item extends NamedMember & { icon?: LucideIcon }>(
 ) {
   const { title, intro, pages, empty, subtitle, action } = props;
   const styles = useStyles();
+  const { width, fontScale } = useWindowDimensions();
   const goBack = useGoBack('/settings');
 
   const renderItem = ({ item }: { item: Item }) => (
     <ListGroup style={styles.row}>
       <ListRow
         leading={
-          <View aria-hidden style={styles.initial}>
-            {item.icon ? (
-              <Icon icon={item.icon} tone="accent" />
-            ) : (
-              <Text variant="heading" tone="accent" maxFontSizeMultiplier={1}>
-                {Array.from(item.firstName)[0]}
-              </Text>
-            )}
-          </View>
+          width / fontScale >= ROOM_FOR_AN_INITIAL && (
+            <View aria-hidden style={styles.initial}>
+              {item.icon ? (
+                <Icon icon={item.icon} tone="accent" />
+              ) : (
+                <Text variant="heading" tone="accent" maxFontSizeMultiplier={1}>
+                  {Array.from(item.firstName)[0]}
+                </Text>
+              )}
+            </View>
+          )
         }
         title={item.firstName}
         subtitle={subtitle(item)}

@@ -17,12 +17,15 @@ import { useNow } from '@/hooks/session/useNow';
 import { t } from '@/i18n';
 
 const WIDEST_PICTURE = 250;
+const NARROWEST_PICTURE = 112;
+const AROUND_PICTURE = 350;
 
 export function PoseStep({ header, check }: { header: ReactNode; check: SelfieCheck }) {
   const { uri, take, sending } = useSelfie();
   const isSending = sending.isPending || sending.isSuccess;
   const count = minutesLeft(check, useNow());
-  const width = Math.min(WIDEST_PICTURE, useWindowDimensions().height * 0.26);
+  const room = useWindowDimensions().height - AROUND_PICTURE;
+  const width = Math.min(WIDEST_PICTURE, Math.max(NARROWEST_PICTURE, room / 2));
 
   const footer = uri ? (
     <>

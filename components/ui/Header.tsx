@@ -41,7 +41,6 @@ export function Header(props: HeaderProps) {
             role="heading"
             variant={hasBack ? 'heading' : 'title'}
             maxFontSizeMultiplier={1.3}
-            numberOfLines={2}
             {...fit}
             style={narrow && !hasBack && styles.narrowTitle}
           >
