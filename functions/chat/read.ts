@@ -12,14 +12,14 @@ const RECEIPTS_AT_ONCE = 400;
 function writeReceipts(server: Server, matchId: string, readerId: string, upTo: number) {
   return server.db.runTransaction(async (transaction) => {
     const { match, target } = await requireChat(server, transaction, matchId, readerId);
-    const { docs } = await transaction.get(
-      messages(server, matchId)
-        .where('fromId', '==', target.id)
-        .where('readAt', '==', null)
-        .where('seq', '<=', upTo)
-        .orderBy('seq')
-        .limit(RECEIPTS_AT_ONCE),
-    );
+    // Every change to a chat writes its match, so holding that is lock enough.
+    const { docs } = await messages(server, matchId)
+      .where('fromId', '==', target.id)
+      .where('readAt', '==', null)
+      .where('seq', '<=', upTo)
+      .orderBy('seq')
+      .limit(RECEIPTS_AT_ONCE)
+      .get();
     if (docs.length === 0) return 0;
 
     const receipt = { readAt: server.now() };

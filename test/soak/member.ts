@@ -1,3 +1,4 @@
+import { setTimeout as wait } from 'node:timers/promises';
 import { afterEvent, afterOrder } from '@/dev/billing/ledger';
 import { sign } from '@/dev/billing/signing';
 import { receiveStoreEvent } from '@/functions/billing/events';
@@ -78,8 +79,11 @@ export function simulatedMember(id, random, server, network) {
   return { id, random, server, call, circle: [], plan: null, hasLeft: false, ...ledgers };
 }
 
-export async function live(me, steps, leavesAt = Infinity) {
-  for (let step = 0; step < Math.min(steps, leavesAt); step++) await me.random.pick(LOTS)(me);
+export async function live(me, { steps, longestPause, leavesAt }) {
+  for (let step = 0; step < Math.min(steps, leavesAt); step++) {
+    await wait(me.random.below(longestPause));
+    await me.random.pick(LOTS)(me);
+  }
   if (leavesAt > steps) return;
   await me.call('account.delete', { forfeitsPlan: true });
   me.hasLeft = true;

@@ -1,7 +1,7 @@
 import { setTimeout as wait } from 'node:timers/promises';
 import { FREE_ALLOWANCE } from '@/domain/member/allowance';
 import { GENDERS } from '@/domain/profile/profile';
-import { HOUR } from '@/domain/time';
+import { HOUR, SECOND } from '@/domain/time';
 import { provider as billing } from '@/dev/billing/server';
 import { runDueJobs, sweep } from '@/functions/jobs/runner';
 import { dailyCounters } from '@/functions/members/collections';
@@ -15,6 +15,8 @@ export const LIKES_USED_AT_START = FREE_ALLOWANCE.likesUsed - 3;
 
 const NEIGHBORS = [-3, -2, -1, 1, 2, 3];
 const ONE_LEAVES_IN = 8;
+// Past this, the emulator falls behind and its two-second wait for a lock always runs out.
+const MOVES_A_SECOND = 50;
 
 async function populate(server, random, size) {
   const crowd = Array.from({ length: size }, () =>
@@ -51,7 +53,11 @@ export async function runSoak({ seed, members: size, steps }) {
   let isOver = false;
   const lives = Promise.all(
     members.map((member, index) =>
-      live(member, steps, index % ONE_LEAVES_IN === 0 ? steps / 2 : Infinity),
+      live(member, {
+        steps,
+        longestPause: (2 * size * SECOND) / MOVES_A_SECOND,
+        leavesAt: index % ONE_LEAVES_IN === 0 ? steps / 2 : Infinity,
+      }),
     ),
   ).finally(() => (isOver = true));
   const keepRunningJobs = async () => {
