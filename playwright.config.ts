@@ -1,5 +1,8 @@
 import { defineConfig } from '@playwright/test';
 
+// Otherwise Google's auth library looks for a cloud metadata server.
+process.env.METADATA_SERVER_DETECTION = 'none';
+
 // Metro's development bundle takes several times as long to load as an exported one.
 const patience = process.env.AKOMA_ATTACHED ? 3 : 1;
 

@@ -17,6 +17,7 @@ export default defineConfig({
   cacheDir: '.akoma/cache/vite',
   resolve: { alias: { ...aliases, '@': import.meta.dirname } },
   test: {
+    env: { METADATA_SERVER_DETECTION: 'none' },
     reporters: 'verbose',
     maxWorkers: 2,
     testTimeout: 120_000,
