@@ -1,4 +1,4 @@
 import type { Hotkeys } from '@/hooks/ui/useHotkeys';
 
-/** Props that let a focused control answer keys. Only the web twin has any to give. */
+/** Props that let a focused control answer keys. Only the web twin gives some. */
 export const keyProps: (keys: Hotkeys) => object = () => ({});
