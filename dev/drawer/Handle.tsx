@@ -1,32 +1,31 @@
-import { StyleSheet, View } from 'react-native';
+import Wrench from 'lucide-react-native/icons/wrench';
+import { StyleSheet } from 'react-native';
 
 import { Touchable } from '@/components/ui/Touchable';
-import { layout, radius, space, themes } from '@/constants/theme';
+import { space, themes } from '@/constants/theme';
 
+const { colors } = themes.plum;
+
+/** Fits in a screen's gutter, so it covers nothing. */
 export function Handle({ onPress }: { onPress: () => void }) {
   return (
     <Touchable aria-label="Open dev tools" onPress={onPress} style={styles.handle}>
-      <View style={styles.grip} />
+      <Wrench size={11} color={colors.onPrimary} />
     </Touchable>
   );
 }
 
-const { background, border, accent } = themes.plum.colors;
-
 const styles = StyleSheet.create({
-  // What shows of it is narrower than a screen's margin, so it covers no control.
   handle: {
     position: 'absolute',
     top: '42%',
-    left: space.lg - 2 - layout.touchTarget,
+    left: 0,
+    minWidth: space.lg - 1,
     height: 56,
-    alignItems: 'flex-end',
+    alignItems: 'center',
     justifyContent: 'center',
-    paddingRight: 5,
-    borderRadius: radius.sm,
-    borderWidth: 1,
-    borderColor: border,
-    backgroundColor: background,
+    borderTopRightRadius: space.sm,
+    borderBottomRightRadius: space.sm,
+    backgroundColor: colors.primary,
   },
-  grip: { width: 3, height: space.xl, borderRadius: radius.pill, backgroundColor: accent },
 });

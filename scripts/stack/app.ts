@@ -37,12 +37,15 @@ export function startMetro({ env, host, address, ports }: Profile) {
   });
 }
 
-/** Has Metro build the page's script, and tells whether it compiled. */
+/** Has Metro build the page's scripts, and tells whether they compiled. */
 export async function compilePage({ ports }: Profile) {
   const origin = `http://${LOOPBACK}:${ports.app}`;
   const page = await fetch(origin, { headers: { Accept: 'text/html' } });
   const script = /<script src="([^"]+\.bundle[^"]*)"/.exec(await page.text())?.[1];
-  return script !== undefined && answers(new URL(script, origin).href);
+  if (!script) return false;
+  const entry = new URL(script, origin);
+  const screens = `${origin}/screens/index.bundle${entry.search}&modulesOnly=true&runModule=false`;
+  return (await answers(entry.href)) && answers(screens);
 }
 
 /** Serves an exported web build, as a static host would. */

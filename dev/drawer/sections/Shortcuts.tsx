@@ -5,12 +5,14 @@ import { toast } from '@/components/ui/toast';
 import { askHub } from '@/dev/hub/fromApp';
 import { useVisitor } from '@/hooks/session/useMe';
 import { queryClient } from '@/services/queryClient';
+import { useDeck } from '@/store/deck';
 
 import { ActionRow } from '../ActionRow';
 import { Section, type SectionProps } from '../Section';
 
 async function bringCommunity(userId: string) {
   const { city } = await askHub<{ city: string }>('/community/bring', { userId });
+  useDeck.setState(({ deal }) => ({ cards: [], deal: deal + 1, more: true }));
   await queryClient.invalidateQueries();
   toast(`The community now lives around ${city}.`, { tone: 'success' });
 }
