@@ -5,8 +5,7 @@ import type { Source } from './firestore';
 import { queryClient } from './queryClient';
 
 interface Listener {
-  /** The server's latest word, or the wait for its first. */
-  latest: Promise<unknown>;
+  firstWord: Promise<void>;
   stop?: () => void;
 }
 
@@ -25,11 +24,10 @@ queryClient.getQueryCache().subscribe(({ type, query }) => {
 function startListener(listen: typeof import('./firestore').listen, source: Source): Listener {
   const queryKey = liveKey(source);
   let stop: Listener['stop'];
-  const first = new Promise((resolve, reject) => {
+  const firstWord = new Promise<void>((resolve, reject) => {
     const deliver = (data: unknown) => {
-      listener.latest = Promise.resolve(data);
-      resolve(data);
       queryClient.setQueryData(queryKey, data);
+      resolve();
     };
     stop = listen(source, deliver, (error) => {
       listeners.delete(hashKey(queryKey));
@@ -39,8 +37,7 @@ function startListener(listen: typeof import('./firestore').listen, source: Sour
       void queryClient.invalidateQueries({ queryKey, exact: true }, { cancelRefetch: false });
     });
   });
-  const listener = { latest: first, stop };
-  return listener;
+  return { firstWord, stop };
 }
 
 /** The query function of a live query. It starts the listener, which keeps the query's data current. */
@@ -50,6 +47,7 @@ export async function follow(source: Source, signal: AbortSignal): Promise<unkno
   const hash = hashKey(liveKey(source));
   const listener = listeners.get(hash) ?? startListener(listen, source);
   listeners.set(hash, listener);
-  await withinTimeLimit(listener.latest);
-  return listener.latest;
+  await withinTimeLimit(listener.firstWord);
+  // A reply may have put something newer there than the listener has heard.
+  return queryClient.getQueryData(liveKey(source));
 }

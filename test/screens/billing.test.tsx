@@ -57,6 +57,18 @@ test('the paywall says when likes return, and sells at the store’s prices', as
   expect(view.getPathname()).toBe('/');
 });
 
+test('a plan that was just granted stays, though the app reconnects before its listener has heard', async () => {
+  await renderScreen(SubscriptionScreen, {
+    replies: { 'billing.restore': sampleEntitlement('deluxe') },
+  });
+  await press(/^Restore/);
+  await screen.findByText('£20.00 every month');
+  await setOnline(false);
+  await setOnline(true);
+  await advance();
+  expect(screen.queryByText('Free membership')).toBeNull();
+});
+
 test('a downgrade says that it waits for the renewal, and asks the store for that', async () => {
   await renderScreen(PaywallScreen, {
     route: 'paywall',
