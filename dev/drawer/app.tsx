@@ -7,6 +7,7 @@ import { CodeToasts } from './CodeToasts';
 import { Handle } from './Handle';
 import { DRAWER_HIDDEN_KEY } from './hidden';
 import { useProviderSheet } from './sheets';
+import { useMissedCreations } from './useMissedCreations';
 
 const Drawer = lazy(async () => ({ default: (await import('./Drawer')).Drawer }));
 
@@ -25,6 +26,7 @@ function DevTools() {
 function DevOverlay() {
   const [shown, setShown] = useState(false);
   const sheet = useProviderSheet((state) => state.sheet);
+  useMissedCreations();
   useEffect(() => {
     void AsyncStorage.getItem(DRAWER_HIDDEN_KEY).then((hidden) => setShown(!hidden));
   }, []);
