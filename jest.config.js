@@ -1,3 +1,5 @@
+const { NOW } = require('./test/screens/support/now');
+
 const SOURCE = '\\.[jt]sx?$';
 const SHIPPED_AS_SOURCE = [
   '@?react-native',
@@ -27,6 +29,8 @@ function project(platform) {
       '^@settings$': '<rootDir>/test/screens/support/settings.ts',
       '^@provider/(.+)/app$': '<rootDir>/test/screens/support/providers/$1.ts',
     },
+    // The router puts in a fake clock of its own, which would otherwise start at the real time.
+    fakeTimers: { now: NOW },
     setupFilesAfterEnv: ['<rootDir>/test/screens/support/setup.ts'],
   };
 }

@@ -44,8 +44,8 @@ test('nothing that the member can observe tells whether a number is a member’s
       her.call('safety.pastRequests', {}),
     ]);
   const costOf = async (phone) => {
-    const { result, ...cost } = await metered(() => her.call('hiding.add', { phones: [phone] }));
-    return cost;
+    const { reads, writes } = await metered(() => her.call('hiding.add', { phones: [phone] }));
+    return { reads, writes };
   };
 
   const before = await observe();

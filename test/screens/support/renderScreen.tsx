@@ -14,7 +14,7 @@ import { useConnection } from '@/store/connection';
 import { useSession } from '@/store/session';
 import { resetApi, setReplies, type Replies } from './api';
 import { resetFirestore, write, type Documents } from './firestore';
-import { MY_ID, NOW, sampleEntitlement, sampleProfile, sampleUser } from './samples';
+import { MY_ID, sampleEntitlement, sampleProfile, sampleUser } from './samples';
 
 interface Scene {
   replies?: Replies;
@@ -84,7 +84,7 @@ export async function setOnline(online: boolean) {
 /** Renders in the app's providers, on a fake clock. Every other route is an empty screen. */
 export async function renderScreen(subject: ComponentType | ReactElement, scene: Scene = {}) {
   const { replies = {}, documents = {}, user, tier = 'free', route = 'index' } = scene;
-  jest.useFakeTimers({ now: NOW });
+  jest.useFakeTimers();
   setReplies(replies);
   if (user !== null) {
     write({
@@ -101,8 +101,6 @@ export async function renderScreen(subject: ComponentType | ReactElement, scene:
     { _layout: Layout, '[...elsewhere]': () => null, [route]: () => <Subject /> },
     { initialUrl: scene.url ?? (route === 'index' ? '/' : `/${route}`) },
   );
-  // The router has just put in a fake clock of its own.
-  jest.setSystemTime(NOW);
   // First the account arrives, then what the screen asks for.
   await advance();
   await advance();

@@ -6,9 +6,9 @@ import { INTROS, newUser, type User } from '@/domain/member/user';
 import { homeFields, type Profile } from '@/domain/profile/profile';
 import { DAY } from '@/domain/time';
 import { SAMPLE_FORM } from '@/test/support/samples';
+import { NOW } from './now';
 
-/** Where the clock stands when a screen is rendered. */
-export const NOW = Date.UTC(2027, 0, 7, 12);
+export { NOW };
 export const MY_ID = 'imani';
 
 export const sampleUser = (changes?: Partial<User>): User => ({
