@@ -18,6 +18,8 @@ export interface Entitlement {
   periodStartedAt?: number;
   /** When to tell the member that their tier is about to end. Gone once they are told. */
   warnAt?: number;
+  /** Equals `expiresAt`. Set only if a lower-tier purchase from another store account expires later. */
+  recomputeAt?: number;
 }
 
 type Held = Pick<Entitlement, 'tier' | 'expiresAt'> | null;

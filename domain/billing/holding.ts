@@ -26,10 +26,12 @@ export function entitlementFrom(
   now: number,
 ): Entitlement | null {
   const rank = (entitlement: Entitlement) => TIERS.indexOf(tierAt(entitlement, now));
-  const [best = null] = purchases
+  const [best, ...others] = purchases
     .filter((purchase) => !purchases.some((other) => replaces(other, purchase)))
     .sort(newestFirst)
     .flatMap((purchase) => grantOf(userId, purchase) ?? [])
     .sort((a, b) => rank(b) - rank(a) || b.expiresAt - a.expiresAt);
-  return best;
+  if (!best) return null;
+  const hasLaterExpiry = others.some(({ expiresAt }) => expiresAt > best.expiresAt);
+  return hasLaterExpiry ? { ...best, recomputeAt: best.expiresAt } : best;
 }

@@ -12,6 +12,7 @@ import { entitlements } from '../members/collections';
 import { personalData } from './personalData';
 import { purchasesOf } from './purchases';
 import { recordPurchase } from './record';
+import { recomputeDueEntitlements } from './updateEntitlement';
 import { warnOfEndingPlans } from './warnings';
 
 const receiptSchema = z.string().min(1).max(20_000);
@@ -98,6 +99,6 @@ const restore = operation({
 
 export const billing = feature({
   operations: { 'billing.check': check, 'billing.claim': claim, 'billing.restore': restore },
-  tidy: [warnOfEndingPlans],
+  tidy: [warnOfEndingPlans, recomputeDueEntitlements],
   personalData,
 });

@@ -1,5 +1,4 @@
 import type { Transaction } from 'firebase-admin/firestore';
-import { entitlementFrom } from '@/domain/billing/holding';
 import {
   isRunning,
   newestFirst,
@@ -8,13 +7,11 @@ import {
   type PurchaseRecord,
   type VerifiedPurchase,
 } from '@/domain/billing/purchase';
-import type { Member } from '@/domain/member/listing';
 import { readAll, readQuery, writeChange } from '../core/firestore';
 import type { Server } from '../core/server';
-import { entitlements } from '../members/collections';
-import { readMember, saveMember } from '../members/save';
-import { purchaseRef, purchases, purchasesOf } from './purchases';
-import { warn, withWarningDue } from './warnings';
+import { readMember } from '../members/save';
+import { purchaseRef, purchases } from './purchases';
+import { updateEntitlement } from './updateEntitlement';
 
 async function readLiving(server: Server, transaction: Transaction, id: string | null) {
   const member = id ? await readMember(server, id, transaction) : null;
@@ -31,19 +28,6 @@ async function readReplaced(server: Server, purchase: Purchase) {
     .sort((a, b) => newestFirst(a.purchase, b.purchase));
 }
 
-async function entitle(server: Server, transaction: Transaction, owner: Member, latest: Purchase) {
-  const { id } = owner.user;
-  const others = (await readQuery(purchasesOf(server, id)))
-    .map((record) => record.purchase)
-    .filter((purchase) => purchase.id !== latest.id);
-  const held = entitlementFrom(id, [latest, ...others], server.now());
-  const entitlement = held && withWarningDue(owner.entitlement, held);
-  const saved = await saveMember(server, transaction, owner, { ...owner, entitlement });
-  // Written even when unchanged, so that two changes to one member's purchases never overlap.
-  if (entitlement) transaction.set(entitlements(server).doc(id), entitlement);
-  if (held?.paymentFailed && !owner.entitlement?.paymentFailed) warn(server, transaction, saved);
-}
-
 /**
  * Keeps the store's newest word on a purchase, binds it to one account for good, and writes that
  * account's entitlement. `claimantId` gets only a purchase that nothing ties to anyone else.
@@ -55,8 +39,9 @@ export async function recordPurchase(
 ): Promise<PurchaseRecord> {
   const ref = purchaseRef(server, told.id);
   const replaced = await readReplaced(server, told);
-  // Subscribing again in the store's own settings repeats the token of the deleted account.
-  const followsDeletion = (replaced[0]?.forfeitedAt ?? Infinity) < told.purchasedAt;
+  // Every later purchase made in the store's settings reuses the deleted account's `accountToken`.
+  const deletedAt = replaced.find(({ forfeitedAt }) => forfeitedAt)?.forfeitedAt ?? Infinity;
+  const followsDeletion = deletedAt < told.purchasedAt;
 
   const record = await server.db.runTransaction(async (transaction) => {
     const [stored = null] = await readAll(transaction, [ref]);
@@ -69,7 +54,7 @@ export async function recordPurchase(
       ? null
       : (named ?? (await readLiving(server, transaction, replaced[0]?.userId ?? claimantId)));
 
-    if (owner) await entitle(server, transaction, owner, purchase);
+    if (owner) await updateEntitlement(server, transaction, owner, purchase);
     const latest = { purchase, userId: owner?.user.id ?? null, forfeitedAt };
     writeChange(transaction, ref, stored, latest);
     return latest;

@@ -9,7 +9,9 @@ import { readMember, saveMember } from '../members/save';
 import { notify } from '../notifications/notify';
 
 export function warn(server: Server, writer: Writer, member: Member): void {
-  const { id: toId, timeZone } = member.user;
+  const { id: toId, timeZone, status } = member.user;
+  // A removed member cannot use a plan, so they get no payment or expiry warning.
+  if (status !== 'accepted') return;
   const warning = warningFor(member, server.now(), (time) =>
     moment.tz(time, timeZone).format('LL'),
   );

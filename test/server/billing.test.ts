@@ -8,6 +8,7 @@ import { PLANS } from '@/domain/billing/plans';
 import { DAY, SECOND } from '@/domain/time';
 import { receiveStoreEvent } from '@/functions/billing/events';
 import { forfeitPurchases } from '@/functions/billing/purchases';
+import { sweep } from '@/functions/jobs/runner';
 import { changeMember } from '@/functions/members/save';
 import { seededRandom } from '../support/crowd';
 import { OPERATIONS, validInputs } from '../support/inputs';
@@ -137,6 +138,23 @@ describe('an entitlement', () => {
   });
 });
 
+test('a failed payment sends a push to an accepted member and none to a removed member', async () => {
+  const { people, nia: accepted, zuri: removed, storeAccount, newPushes } = await createShop();
+  const acceptedStore = storeAccount();
+  const removedStore = storeAccount();
+  await acceptedStore.buy('vip_1m', accepted);
+  await removedStore.buy('deluxe_1m', removed);
+  await accepted.call('notifications.register', { token: accepted.id });
+  await removed.call('notifications.register', { token: removed.id });
+  const reviewer = await people.createStaff();
+  await reviewer.call('moderation.remove', { userId: removed.id, note: 'Unkind.' });
+  await newPushes();
+
+  await acceptedStore.send('retry');
+  await removedStore.send('retry');
+  expect(await newPushes()).toEqual([expect.stringContaining('Your VIP plan is on hold.')]);
+});
+
 describe('one account', () => {
   test('of two that claim one receipt at the same instant, exactly one has it', async () => {
     const { server, nia, zuri, storeAccount } = await createShop();
@@ -184,6 +202,36 @@ describe('one account', () => {
     expect(await check()).toBe('planElsewhere');
     await store.send('lapse');
     expect(await check()).toBe('done');
+  });
+
+  describe('with concurrent purchases of vip_1m and deluxe_6m on two store accounts', () => {
+    async function claimConcurrently() {
+      const { server, nia, storeAccount } = await createShop();
+      const vipOrder = storeAccount().order('vip_1m', nia);
+      const deluxeOrder = storeAccount().order('deluxe_6m', nia);
+      await Promise.all(
+        [vipOrder, deluxeOrder].map(async (order) => {
+          const call = peopleOn(anotherInstance(server)).callAs(nia.id);
+          await call('billing.claim', { receipt: await sign('receipt', order) });
+        }),
+      );
+      return { server, nia, vipOrder, deluxeOrder };
+    }
+
+    test('the higher tier is granted', async () => {
+      const { nia } = await claimConcurrently();
+      expect((await nia.read()).entitlement).toMatchObject({ productId: 'vip_1m' });
+    });
+
+    test('the sweep grants the lower tier when the higher expires with no store event', async () => {
+      const { server, nia, vipOrder, deluxeOrder } = await claimConcurrently();
+      server.clock.now = vipOrder.purchase.expiresAt;
+      await sweep(server);
+      expect((await nia.read()).entitlement).toMatchObject({
+        productId: 'deluxe_6m',
+        expiresAt: deluxeOrder.purchase.expiresAt,
+      });
+    });
   });
 
   test('an upgrade made in the store stays with the owner, and one payment never serves two', async () => {
@@ -234,6 +282,19 @@ describe('one account', () => {
     const fromStoreSettings = store.order('vip_1m', nia);
     await deliver(fromStoreSettings);
     expect(await restore(fromStoreSettings)).toBe('done');
+  });
+
+  test('an upgrade with a deleted account’s token goes to the owner of the replaced purchase', async () => {
+    const { server, nia: deleted, zuri: rejoined, deliver, storeAccount } = await createShop();
+    const store = storeAccount();
+    await store.buy('vip_1m', deleted);
+    await deleteAccount(server, deleted);
+    await store.send('lapse');
+    await deliver(store.order('deluxe_1m', deleted));
+    await rejoined.call('billing.restore', { receipts: [await store.receipt()] });
+
+    await deliver(store.order('vip_6m', deleted));
+    expect((await rejoined.read()).entitlement).toMatchObject({ productId: 'vip_6m' });
   });
 });
 
