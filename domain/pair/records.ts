@@ -14,6 +14,9 @@ export interface Swipe {
   open: boolean;
   /** The like of a direct message sent in incognito, which a rewind steps past. */
   withRequest?: true;
+  /** Set, with `open: false`, while the swipe is excluded because `hiddenFromId` cannot see `hiddenId`. */
+  hiddenId?: string;
+  hiddenFromId?: string;
 }
 
 /** `directMessages/{fromId}_{toId}` */

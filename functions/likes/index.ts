@@ -4,6 +4,7 @@ import { feature } from '../core/feature';
 import { operation } from '../core/operation';
 import { cursorSchema } from '../core/paging';
 import { signedCard } from '../members/encounters';
+import { excludeSwipes, restoreSwipes } from './exclusion';
 import { readList } from './read';
 
 const PAGE_SIZE = 20;
@@ -33,4 +34,7 @@ const list = operation({
   },
 });
 
-export const likes = feature({ operations: { 'likes.count': count, 'likes.list': list } });
+export const likes = feature({
+  operations: { 'likes.count': count, 'likes.list': list },
+  jobs: [excludeSwipes, restoreSwipes],
+});

@@ -1,34 +1,33 @@
-import { SECOND_CHANCE_LASTS, type LikesList } from '@/domain/likes/lists';
+import { LIST_DEFINITIONS, SECOND_CHANCE_LASTS, type LikesList } from '@/domain/likes/lists';
 import { isPaused, type Listing } from '@/domain/member/listing';
 import type { Cursor } from '@/domain/paging';
 import { readPage } from '../core/paging';
 import type { Server } from '../core/server';
 import { readOutlook } from '../discover/outlook';
 import { swipes } from '../pairs/collections';
+import { excludeSwipes } from './exclusion';
 
-function sourceOf(server: Server, viewerId: string, list: LikesList) {
-  if (list === 'likesYou') {
-    const query = swipes(server)
-      .where('toId', '==', viewerId)
-      .where('action', '==', 'like')
-      .where('open', '==', true);
-    return { query, other: 'fromId', setting: 'deck' } as const;
-  }
-  const query = swipes(server)
-    .where('fromId', '==', viewerId)
-    .where('action', '==', 'pass')
-    .where('open', '==', true)
-    .where('createdAt', '>', server.now() - SECOND_CHANCE_LASTS);
-  return { query, other: 'toId', setting: 'approach' } as const;
+function buildListQuery(server: Server, viewerId: string, list: LikesList) {
+  const { viewerField, action } = LIST_DEFINITIONS[list];
+  const openSwipes = swipes(server)
+    .where(viewerField, '==', viewerId)
+    .where('action', '==', action)
+    .where('open', '==', true);
+  if (list === 'likesYou') return openSwipes;
+  return openSwipes.where('createdAt', '>', server.now() - SECOND_CHANCE_LASTS);
 }
 
-/** Newest first. It reads on past members who are hidden, until it has `size` or the list ends. */
+/**
+ * Reads `list`, newest first, until it has `size` visible members or ends. Queues `excludeSwipes`
+ * for the hidden members that it skips, so that later calls do not read them again.
+ */
 export async function readList(
   server: Server,
   viewerId: string,
   { list, after = null, size }: { list: LikesList; after?: Cursor | null; size: number },
 ) {
-  const { query, other, setting } = sourceOf(server, viewerId, list);
+  const { memberField, setting } = LIST_DEFINITIONS[list];
+  const query = buildListQuery(server, viewerId, list);
   const { viewer, readShown } = await readOutlook(server, viewerId);
   const members: Listing[] = [];
   // Everyone is hidden from a paused member, so the loop would read the whole list.
@@ -36,8 +35,15 @@ export async function readList(
   let next = after;
   do {
     const page = await readPage(query, { by: 'createdAt', direction: 'desc', after: next, size });
-    const ids = page.items.map((swipe) => swipe[other]);
-    members.push(...(await readShown(ids, setting)));
+    const ids = page.items.map((swipe) => swipe[memberField]);
+    const visibleMembers = await readShown(ids, setting);
+    const hiddenIds = ids.filter((id) => !visibleMembers.some((member) => member.id === id));
+    if (hiddenIds.length > 0) {
+      const batch = server.db.batch();
+      excludeSwipes.enqueue(server, batch, { viewerId, list, hiddenIds });
+      await batch.commit();
+    }
+    members.push(...visibleMembers);
     next = page.next;
   } while (next && members.length < size);
   return { viewer, members, next };

@@ -10,6 +10,7 @@ import type { Server } from '../core/server';
 import { placeInRosters } from '../discover/rosters';
 import { indexHiders } from '../hiding/hiders';
 import { followPlan } from '../incognito/lapse';
+import { enqueueSwipeRestore } from '../likes/exclusion';
 import { followCover } from '../requests/withhold';
 import { followSelfie } from '../selfie/follow';
 import { entitlements, listings, profiles, users } from './collections';
@@ -68,6 +69,7 @@ export async function saveMember(
   writeChange(transaction, listings(server).doc(id), listedBefore, listed);
   indexHiders(server, transaction, listedBefore, listed);
   followCover(server, transaction, listedBefore, listed);
+  enqueueSwipeRestore(server, transaction, listedBefore, listed);
   return { ...after, user, profile };
 }
 

@@ -17,7 +17,12 @@ function mirrorSide(server: Server, writer: Writer, before: Pair, after: Pair): 
   for (const action of SWIPE_ACTIONS) {
     const stored = swipeOf(before, action);
     const swipe = swipeOf(after, action) ?? (stored && { ...stored, undone: true, open: false });
-    if (swipe) writeChange(writer, swipeRef(server, swipe.fromId, swipe.id), stored, swipe);
+    if (!swipe) continue;
+    const ref = swipeRef(server, swipe.fromId, swipe.id);
+    const isNewlyLiked = !before.theirs.like && after.theirs.like;
+    // A like makes an incognito member visible. Overwriting the pass clears any exclusion of it.
+    if (action === 'pass' && isNewlyLiked) writer.set(ref, swipe);
+    else writeChange(writer, ref, stored, swipe);
   }
   const id = `${after.mine.userId}_${after.theirs.userId}`;
   writeChange(

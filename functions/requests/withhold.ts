@@ -1,5 +1,5 @@
 import { isDeepStrictEqual } from 'node:util';
-import type { Listing } from '@/domain/member/listing';
+import { getVisibilitySettings, type Listing } from '@/domain/member/listing';
 import { forEachIn, type Writer } from '../core/firestore';
 import type { Server } from '../core/server';
 import { defineJob } from '../jobs/queue';
@@ -32,12 +32,6 @@ export const reviewRequests = defineJob<{ fromId: string; toId?: string }>({
   },
 });
 
-const coverOf = ({ incognitoUntil, pausedFrom, hiddenNumbers }: Listing) => [
-  incognitoUntil,
-  pausedFrom,
-  hiddenNumbers,
-];
-
 /** Has a member's requests reviewed when they change who may see them. */
 export function followCover(
   server: Server,
@@ -45,6 +39,11 @@ export function followCover(
   before: Listing | null,
   after: Listing | null,
 ): void {
-  if (!before || !after || isDeepStrictEqual(coverOf(before), coverOf(after))) return;
+  if (
+    !before ||
+    !after ||
+    isDeepStrictEqual(getVisibilitySettings(before), getVisibilitySettings(after))
+  )
+    return;
   reviewRequests.enqueue(server, writer, { fromId: after.id });
 }

@@ -1,8 +1,12 @@
 import { randomUUID } from 'node:crypto';
-import { expect, test } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { LIKES_LISTS } from '@/domain/likes/lists';
 import { chunks } from '@/domain/lists';
+import { strangers } from '@/domain/pair/pair';
+import { reducePair } from '@/domain/pair/reducer';
 import { DAY, SECOND } from '@/domain/time';
+import { runDueJobs, sweep } from '@/functions/jobs/runner';
+import { savePair } from '@/functions/pairs/change';
 import { swipeRef } from '@/functions/pairs/collections';
 import { community } from '../support/community';
 import { metered } from '../support/meter';
@@ -125,3 +129,107 @@ test('both lists are counted to 50 and paged, and cost the same with 5,000 swipe
   await viewer.call('pause.set', { on: true });
   expect(await costs()).toEqual([7, 7]);
 }, 180_000);
+
+test('hidden members add no reads to a list after the first call', async () => {
+  const { server, members, swipe, grantPlan } = await community(3);
+  const [viewer, liker, passed] = members;
+  await grantPlan(viewer, 'deluxe');
+  await swipe(liker, viewer, 'like');
+  await swipe(viewer, passed, 'pass');
+  async function readBothLists() {
+    await expectList(viewer, 'likesYou', [liker]);
+    await expectList(viewer, 'secondChance', [passed]);
+  }
+  const baseline = await metered(readBothLists);
+
+  // A random id has no listing, like a removed member.
+  const batch = server.db.batch();
+  const saveSwipe = (pair, type) =>
+    savePair(server, batch, pair, reducePair(pair, { type, id: randomUUID() }, NOON + SECOND));
+  for (let index = 0; index < 60; index++) {
+    saveSwipe(strangers(randomUUID(), viewer.id), 'like');
+    saveSwipe(strangers(viewer.id, randomUUID()), 'pass');
+  }
+  await batch.commit();
+  await readBothLists();
+  await runDueJobs(server);
+
+  expect((await metered(readBothLists)).reads).toBe(baseline.reads);
+});
+
+describe('an excluded swipe', () => {
+  async function createScenario() {
+    const { server, members, swipe, grantPlan, stored } = await community(2);
+    const [viewer, member] = members;
+    await grantPlan(viewer, 'deluxe');
+    await grantPlan(member, 'vip', NOON + DAY);
+
+    async function triggerExclusion(list) {
+      await runDueJobs(server);
+      await expectList(viewer, list, []);
+      await runDueJobs(server);
+      expect(await stored('swipes')).toMatchObject([{ open: false, hiddenId: member.id }]);
+    }
+    async function expectListAfterSweep(list, expectedMembers) {
+      await sweep(server);
+      await expectList(viewer, list, expectedMembers);
+    }
+    return { server, viewer, member, swipe, triggerExclusion, expectListAfterSweep };
+  }
+
+  test('is restored when its member ends their pause', async () => {
+    const { viewer, member, swipe, triggerExclusion, expectListAfterSweep } =
+      await createScenario();
+    await swipe(member, viewer, 'like');
+    await member.call('pause.set', { on: true });
+    await triggerExclusion('likesYou');
+
+    await member.call('pause.set', { on: false });
+    await expectListAfterSweep('likesYou', [member]);
+  });
+
+  test('is not restored once its member has blocked the viewer', async () => {
+    const { viewer, member, swipe, triggerExclusion, expectListAfterSweep } =
+      await createScenario();
+    await swipe(member, viewer, 'like');
+    await member.call('pause.set', { on: true });
+    await triggerExclusion('likesYou');
+
+    await member.call('safety.block', { memberId: viewer.id });
+    await member.call('pause.set', { on: false });
+    await expectListAfterSweep('likesYou', []);
+  });
+
+  test('is restored when the viewer’s interestedIn includes its member again', async () => {
+    const { viewer, member, swipe, triggerExclusion, expectListAfterSweep } =
+      await createScenario();
+    await swipe(member, viewer, 'like');
+    await member.call('profile.edit', { gender: 'nonbinary' });
+    await triggerExclusion('likesYou');
+
+    await viewer.call('profile.edit', { interestedIn: ['woman', 'nonbinary'] });
+    await expectListAfterSweep('likesYou', [member]);
+  });
+
+  test('is restored when its incognito member likes the viewer', async () => {
+    const { viewer, member, swipe, triggerExclusion, expectListAfterSweep } =
+      await createScenario();
+    await swipe(viewer, member, 'pass');
+    await member.call('incognito.set', { on: true });
+    await triggerExclusion('secondChance');
+
+    await swipe(member, viewer, 'like');
+    await expectListAfterSweep('secondChance', [member]);
+  });
+
+  test('is restored when its incognito member’s VIP plan expires', async () => {
+    const { server, viewer, member, swipe, triggerExclusion, expectListAfterSweep } =
+      await createScenario();
+    await swipe(viewer, member, 'pass');
+    await member.call('incognito.set', { on: true });
+    await triggerExclusion('secondChance');
+
+    server.clock.now += DAY;
+    await expectListAfterSweep('secondChance', [member]);
+  });
+});
