@@ -18,7 +18,7 @@ async function signOwnPhotos(server: Server, userId: string, records: ExportReco
     idSchema.safeParse(key).success ? photos(server).doc(key) : [],
   );
   const own = (await readAll(server.db, refs)).flatMap((photo) =>
-    photo?.ownerId === userId && !photo.takenDown ? photo.key : [],
+    photo?.ownerId === userId && !photo.accessRevoked ? photo.key : [],
   );
   return signPhotos(server, own);
 }

@@ -16,8 +16,8 @@ export interface Photo {
   evidence: boolean;
   /** When the sweep next asks whether anything uses it. */
   checkAt?: number | null;
-  /** By the committee. No member may see it or use it again. */
-  takenDown?: true;
+  /** Set when the photo is taken down or retained only as evidence. No member may read or reuse it. */
+  accessRevoked?: true;
 }
 
 export const photos = collection<Photo>('photos');
@@ -48,7 +48,8 @@ export async function requireUploaded(
   const found = await readEach(photos(server), keys);
   return Promise.all(
     found.map(async (photo) => {
-      const isTheirs = photo?.ownerId === ownerId && photo.purpose === purpose && !photo.takenDown;
+      const isTheirs =
+        photo?.ownerId === ownerId && photo.purpose === purpose && !photo.accessRevoked;
       return isTheirs && (await requireProvider(server, 'media').exists(photo.key))
         ? photo
         : refuse('photoMissing');
@@ -63,10 +64,13 @@ export const discardPhotos = defineJob<{ keys: string[] }>({
     const found = await readEach(photos(server), keys);
     await Promise.all(
       found.map(async (photo) => {
-        if (!photo || photo.evidence) return;
+        if (!photo) return;
+        const ref = photos(server).doc(photo.key);
+        // A retained photo that its owner could still read would reveal the report and its chat.
+        if (photo.evidence) return ref.update({ accessRevoked: true });
         // The record goes last, so that a run that is cut off still finds the file.
         await requireProvider(server, 'media').remove(photo.key);
-        await photos(server).doc(photo.key).delete();
+        return ref.delete();
       }),
     );
   },

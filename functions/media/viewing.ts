@@ -9,7 +9,7 @@ import { photos, type Photo } from './photos';
 
 /** Staff get no more by key than members do: the console's replies bring their own URLs. */
 function mayView(caller: Caller, photo: Photo, other: Meeting | undefined, now: number): boolean {
-  if (photo.takenDown) return false;
+  if (photo.accessRevoked) return false;
   const isOwn = photo.ownerId === caller.id;
   switch (photo.purpose) {
     case 'profile':

@@ -27,7 +27,7 @@ export async function takeDownPhotos(
     readAll(transaction, carriers),
   ]);
   for (const photo of stored) {
-    if (photo) transaction.update(photos(server).doc(photo.key), { takenDown: true });
+    if (photo) transaction.update(photos(server).doc(photo.key), { accessRevoked: true });
   }
   for (const ref of carriers.filter((_, index) => sent[index])) {
     transaction.update(ref, { photoKey: null, covered: false, text: t('reports.takeDown.inChat') });

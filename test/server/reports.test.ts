@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
-import { expect, test } from 'vitest';
+import { describe, expect, test } from 'vitest';
+import { SEALED_FOR } from '@/domain/safety/sealedChat';
 import { MINUTE } from '@/domain/time';
-import { runDueJobs } from '@/functions/jobs/runner';
+import { runDueJobs, sweep } from '@/functions/jobs/runner';
 import { changeMember } from '@/functions/members/save';
 import { changeRole } from '@/functions/staff/roles';
 import { metered } from '../support/meter';
@@ -120,6 +121,48 @@ test('photos that are taken down reach no member, and stay as evidence', async (
   expect(await noticesOf(rex)).toEqual([['takeDownPhoto', 'Not here.']]);
   expect([server.files.has(shown), server.files.has(sent)]).toEqual([true, true]);
   expect(await logged()).toEqual(['photo_taken_down']);
+});
+
+describe('a photo retained only as evidence', () => {
+  /** Reports a profile photo and a chat photo, then removes every other reference to them. */
+  async function createRetainedPhotos() {
+    const { server, people, ada: reporter, rex: owner } = await convene();
+    const matchId = await people.match(reporter, owner);
+    const profileKey = await people.upload(owner);
+    const chatKey = await people.upload(owner, 'chat');
+    const photoKeys = [...owner.profile.photoKeys, profileKey];
+    await changeMember(server, owner.id, ({ profile }) => ({ profile: { ...profile, photoKeys } }));
+    await owner.call('chat.send', {
+      id: randomUUID(),
+      matchId,
+      photo: { key: chatKey, aspect: 1 },
+    });
+    await report(reporter, owner);
+    await reporter.call('chat.unmatch', { matchId });
+    await owner.call('profile.edit', { photoKeys: owner.profile.photoKeys });
+    server.clock.now += SEALED_FOR;
+    await sweep(server);
+    return { server, owner, profileKey, chatKey };
+  }
+
+  test('stays in the media store', async () => {
+    const { server, profileKey, chatKey } = await createRetainedPhotos();
+    expect(server.files.has(profileKey)).toBe(true);
+    expect(server.files.has(chatKey)).toBe(true);
+  });
+
+  test('has no URL for its owner', async () => {
+    const { owner, profileKey, chatKey } = await createRetainedPhotos();
+    expect(await owner.call('media.urls', { keys: [profileKey, chatKey] })).toEqual([]);
+  });
+
+  test('is refused as missing when its owner reuses it', async () => {
+    const { owner, profileKey } = await createRetainedPhotos();
+    const photoKeys = [...owner.profile.photoKeys, profileKey];
+    await expect(owner.call('profile.edit', { photoKeys })).rejects.toMatchObject({
+      code: 'photoMissing',
+    });
+  });
 });
 
 test('a nameless post is traced for the committee alone, and taken down', async () => {
