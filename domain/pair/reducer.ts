@@ -55,11 +55,12 @@ function sendRequest(pair: Pair, request: Request, withLike: boolean): Pair {
   return withLike ? like(sent, { id: request.id, at: request.at }) : sent;
 }
 
-function rewind(pair: Pair, id: string): Pair {
-  const { like: myLike, pass: myPass } = pair.mine;
-  if ((myLike ?? myPass)?.id !== id) return pair;
+function rewindSwipe(pair: Pair, swipeId: string): Pair {
+  const isLike = pair.mine.like?.id === swipeId;
+  const isPass = pair.mine.pass?.id === swipeId;
+  if (!isLike && !isPass) return pair;
   if (pair.match !== 'none') refuse('rewindMatched');
-  return withMine(pair, myLike ? { like: null } : { pass: null });
+  return withMine(pair, isLike ? { like: null } : { pass: null });
 }
 
 /** The only way a pair changes. The event is `mine`'s, and repeating one changes nothing. */
@@ -81,7 +82,7 @@ export function reducePair(pair: Pair, event: PairEvent, now: number): Pair {
       if (pair.mine.request?.status !== 'pending') return pair;
       return withMine(pair, { request: { ...pair.mine.request, withheld: event.withheld } });
     case 'rewind':
-      return rewind(pair, event.id);
+      return rewindSwipe(pair, event.id);
     case 'accept':
       requireOpen(pair);
       if (pair.match === 'active') return pair;

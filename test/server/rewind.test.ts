@@ -73,6 +73,16 @@ test('rewind steps past a direct message sent in incognito, and leaves its like'
   });
 });
 
+test('rewind undoes a pass that was followed by an incognito direct message to the same member', async () => {
+  const { viewer, others, rewind, grantPlan } = await afterSwiping('pass', 'pass');
+  const [earlier, recipient] = others;
+  await grantPlan(viewer, 'vip');
+  await viewer.call('incognito.set', { on: true });
+  await writeTo(viewer, recipient);
+  expect(await rewind(recipient)).toEqual({ card: null });
+  expect((await rewind(earlier)).card.id).toBe(earlier.id);
+});
+
 test('rewind is refused once the plan has ended', async () => {
   const { server, viewer, others, rewind, grantPlan, stored } = await afterSwiping('pass');
   await grantPlan(viewer, 'deluxe', server.now() - SECOND);
