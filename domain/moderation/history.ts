@@ -9,15 +9,21 @@ export interface HistoryLine {
   note?: string | null;
 }
 
+/** An entry of `identities/{key}.history`. */
+export interface IdentityEvent extends HistoryEvent {
+  /** The event concerns a deleted account, even if `at` is later than the next account's creation. */
+  afterDeletion?: true;
+}
+
 export const fromEarlierAccount = ({ event, at }: HistoryEvent): HistoryLine => ({
   event: `earlier_${event}`,
   at,
 });
 
 /** What only the phone number or Apple id remembers. The audit log has this account's decisions. */
-export function rememberedLines(history: HistoryEvent[], accountCreatedAt: number): HistoryLine[] {
-  return history.flatMap(({ event, at }) => {
-    if (at < accountCreatedAt) return fromEarlierAccount({ event, at });
+export function rememberedLines(history: IdentityEvent[], accountCreatedAt: number): HistoryLine[] {
+  return history.flatMap(({ event, at, afterDeletion }) => {
+    if (afterDeletion || at < accountCreatedAt) return fromEarlierAccount({ event, at });
     return event === 'reported' ? { event, at } : [];
   });
 }

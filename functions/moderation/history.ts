@@ -8,6 +8,7 @@ import { operation } from '../core/operation';
 import { users } from '../members/collections';
 import { identities } from '../signIn/accounts';
 import { auditLog } from '../staff/audit';
+import { getAccessibleStatuses } from './access';
 
 const NEWEST_LINES = 50;
 
@@ -25,6 +26,7 @@ export const history = operation({
       ),
       readQuery(applications(server).where('userId', '==', userId).limit(NEWEST_LINES)),
     ]);
+    if (user && !getAccessibleStatuses(caller.user).includes(user.status)) refuse('forbidden');
     const [identity] = await readAll(
       server.db,
       user ? [identities(server).doc(user.identityKey)] : [],

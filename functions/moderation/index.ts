@@ -3,6 +3,7 @@ import { feature } from '../core/feature';
 import { operation } from '../core/operation';
 import { changeMember } from '../members/save';
 import { history } from './history';
+import { syncApplicationHistory } from './identityHistory';
 import { remove } from './remove';
 import { search } from './search';
 
@@ -23,4 +24,5 @@ export const moderation = feature({
     'moderation.remove': remove,
     'moderation.readNotice': readNotice,
   },
+  jobs: [syncApplicationHistory],
 });

@@ -11,8 +11,9 @@ import { withdrawFromLounge } from '../lounge/withdraw';
 import { readMember, saveMember } from '../members/save';
 import { notify } from '../notifications/notify';
 import { partWays, partWaysNow } from '../pairs/partWays';
-import { recordHistory } from '../signIn/accounts';
 import { audit } from '../staff/audit';
+import { auditRoleChange } from '../staff/roles';
+import { recordHistory } from './identityHistory';
 
 /** Ends a membership. It reads nothing through the transaction, so it may follow other writes. */
 export async function removeMember(
@@ -25,10 +26,13 @@ export async function removeMember(
   if (!member || member.user.deletedAt !== null) refuse('memberUnavailable');
   if (member.user.id === staff.id) refuse('ownCase');
   if (member.user.status === 'removed') return;
+  // Removal revokes `role`, which a moderator must not be able to do.
+  if (member.user.role && staff.role !== 'reviewer') refuse('forbidden');
 
-  const user = moveStatus(member.user, 'removed', server.now(), note);
+  const user = { ...moveStatus(member.user, 'removed', server.now(), note), role: null };
   await saveMember(server, transaction, member, { ...member, user });
   recordHistory(server, transaction, user, 'removed');
+  auditRoleChange(server, transaction, staff, member.user, null);
   audit(server, transaction, staff, { action: 'member_removed', targetId: user.id, note });
   partWays.enqueue(server, transaction, { userId: user.id });
   withdrawFromLounge.enqueue(server, transaction, { userId: user.id });

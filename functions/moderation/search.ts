@@ -1,6 +1,6 @@
 import type { Query } from 'firebase-admin/firestore';
 import * as z from 'zod';
-import { STATUSES, type Status, type User } from '@/domain/member/user';
+import type { User } from '@/domain/member/user';
 import { isPhoneSearch, searchKey } from '@/domain/moderation/search';
 import { contentOf, type Profile } from '@/domain/profile/profile';
 import { idSchema, lineSchema } from '@/domain/schemas';
@@ -11,9 +11,7 @@ import { cursorSchema, readPage } from '../core/paging';
 import type { Server } from '../core/server';
 import { signPhotos } from '../media/photos';
 import { profiles, users } from '../members/collections';
-
-const HAVE_APPLIED = STATUSES.filter((status) => status !== 'draft');
-const HAVE_JOINED: Status[] = ['accepted', 'removed'];
+import { getAccessibleStatuses } from './access';
 
 function matching(people: Query<User>, typed: string): Query<User> {
   if (!typed) return people;
@@ -35,14 +33,14 @@ async function recordOf(server: Server, user: User, profile: Profile | undefined
   };
 }
 
-/** Newest accounts first. Applicants are the reviewers' business, so a moderator finds none. */
+/** Newest accounts first. */
 export const search = operation({
   access: 'moderator',
   input: z.object({ query: lineSchema({ min: 0, max: 60 }), after: cursorSchema }),
   async run(server, { query, after }, caller) {
     const people = users(server)
       .where('deletedAt', '==', null)
-      .where('status', 'in', caller.user.role === 'reviewer' ? HAVE_APPLIED : HAVE_JOINED);
+      .where('status', 'in', getAccessibleStatuses(caller.user));
     const page = await readPage(matching(people, query), {
       by: 'createdAt',
       direction: 'desc',

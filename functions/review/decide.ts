@@ -7,8 +7,8 @@ import { readAll } from '../core/firestore';
 import { operation } from '../core/operation';
 import { bumpRevision } from '../core/revisions';
 import { readMember, saveMember } from '../members/save';
+import { recordHistory } from '../moderation/identityHistory';
 import { notify } from '../notifications/notify';
-import { recordHistory } from '../signIn/accounts';
 import { audit } from '../staff/audit';
 import { tally } from './totals';
 

@@ -13,15 +13,18 @@ import { readVouch } from '../vouching/read';
 export const pendingApplications = (server: Server) =>
   applications(server).where('decision', '==', 'pending');
 
-async function caseOf(server: Server, application: Application) {
-  const { id, userId, submittedAt, version, content, previous, history } = application;
+async function buildCase(server: Server, application: Application, reviewerId: string) {
+  const { id, userId, submittedAt, version, content, previous } = application;
   const [photos, [user]] = await Promise.all([
     signPhotos(server, content.photoKeys),
     readAll(server.db, [users(server).doc(userId)]),
   ]);
+  // A reviewer may not read the `history` or `vouch` of their own application.
+  const isOwnApplication = userId === reviewerId;
+  const history = isOwnApplication ? [] : application.history;
   const trust = {
     verified: user?.verified ?? false,
-    vouch: user?.vouched ? await readVouch(server, userId) : null,
+    vouch: user?.vouched && !isOwnApplication ? await readVouch(server, userId) : null,
   };
   return { id, userId, submittedAt, version, content, previous, history, photos, ...trust };
 }
@@ -30,10 +33,13 @@ async function caseOf(server: Server, application: Application) {
 export const queue = operation({
   access: 'reviewer',
   input: z.object({ after: cursorSchema }),
-  async run(server, { after }) {
+  async run(server, { after }, caller) {
     const oldestFirst = { by: 'submittedAt', direction: 'asc', after } as const;
     const { items, next } = await readPage(pendingApplications(server), oldestFirst);
-    return { items: await Promise.all(items.map((item) => caseOf(server, item))), next };
+    return {
+      items: await Promise.all(items.map((item) => buildCase(server, item, caller.id))),
+      next,
+    };
   },
 });
 
@@ -41,8 +47,8 @@ export const queue = operation({
 export const find = operation({
   access: 'reviewer',
   input: z.object({ id: idSchema }),
-  async run(server, { id }) {
+  async run(server, { id }, caller) {
     const [application] = await readAll(server.db, [applications(server).doc(id)]);
-    return application?.decision === 'pending' ? caseOf(server, application) : null;
+    return application?.decision === 'pending' ? buildCase(server, application, caller.id) : null;
   },
 });

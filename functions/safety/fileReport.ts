@@ -9,7 +9,7 @@ import { bumpRevision } from '../core/revisions';
 import type { Server } from '../core/server';
 import { profiles } from '../members/collections';
 import { readMember } from '../members/save';
-import { recordHistory } from '../signIn/accounts';
+import { recordHistory } from '../moderation/identityHistory';
 import { requireAcquaintance } from './acquaintance';
 import { cases, reports } from './collections';
 import { holdPhotos, readExchange } from './evidence';
@@ -86,7 +86,7 @@ export async function fileReport(
       caseRef,
       open ? { ...open, openReports: open.openReports + 1 } : caseOf(report, 1),
     );
-    recordHistory(server, transaction, party, 'reported');
+    recordHistory(server, transaction, member?.user ?? party, 'reported');
     bumpRevision(server, transaction, 'reports');
   });
 }

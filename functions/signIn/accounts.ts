@@ -1,8 +1,7 @@
 import { randomUUID } from 'node:crypto';
-import { FieldValue } from 'firebase-admin/firestore';
-import { newUser, type User } from '@/domain/member/user';
-import type { HistoryEvent } from '@/domain/review/application';
-import { collection, readAll, type Writer } from '../core/firestore';
+import { newUser } from '@/domain/member/user';
+import type { IdentityEvent } from '@/domain/moderation/history';
+import { collection, readAll } from '../core/firestore';
 import { keyedHash, type Server } from '../core/server';
 import { users } from '../members/collections';
 
@@ -10,7 +9,7 @@ import { users } from '../members/collections';
 interface Identity {
   /** Null once the account is deleted and only the history is kept. */
   userId: string | null;
-  history: HistoryEvent[];
+  history: IdentityEvent[];
   /** Refresh tokens by client id, kept because Apple requires them to be revoked on deletion. */
   appleTokens?: Record<string, string>;
 }
@@ -41,14 +40,4 @@ export function accountFor(server: Server, credential: Credential): Promise<stri
     transaction.set(ref, { userId: id, history: identity?.history ?? [], ...apple });
     return id;
   });
-}
-
-export function recordHistory(
-  server: Server,
-  writer: Writer,
-  user: Pick<User, 'identityKey'>,
-  event: HistoryEvent['event'],
-): void {
-  const history = FieldValue.arrayUnion({ event, at: server.now() });
-  writer.set(identities(server).doc(user.identityKey), { history }, { merge: true });
 }

@@ -1,6 +1,7 @@
 import type { Role, User } from '@/domain/member/user';
 import { phoneSchema } from '@/domain/signIn/schema';
 import { t } from '@/i18n';
+import type { Writer } from '../core/firestore';
 import { requireValid } from '../core/operation';
 import type { Server } from '../core/server';
 import { changeMember } from '../members/save';
@@ -13,17 +14,27 @@ interface Grant {
   name?: string;
 }
 
+/** Writes an audit entry if `newRole` differs from `user.role`. `actor` is null for the admin script. */
+export function auditRoleChange(
+  server: Server,
+  writer: Writer,
+  actor: User | null,
+  user: User,
+  newRole: Role | null,
+): void {
+  const changedRole = newRole ?? user.role;
+  if (!changedRole || newRole === user.role) return;
+  audit(server, writer, actor, {
+    action: newRole ? 'role_granted' : 'role_revoked',
+    targetId: user.id,
+    note: t(`console.roles.${changedRole}`),
+  });
+}
+
 /** No operation leads here: it needs the project's admin credentials. */
 export async function changeRole(server: Server, id: string, { role, name }: Grant): Promise<User> {
   const changed = await changeMember(server, id, ({ user, profile }, transaction) => {
-    const named = role ?? user.role;
-    if (named && role !== user.role) {
-      audit(server, transaction, null, {
-        action: role ? 'role_granted' : 'role_revoked',
-        targetId: id,
-        note: t(`console.roles.${named}`),
-      });
-    }
+    auditRoleChange(server, transaction, null, user, role);
     const staffName = name || user.staffName || profile?.firstName || null;
     return { user: { ...user, role, staffName } };
   });

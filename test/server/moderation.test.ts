@@ -1,4 +1,5 @@
-import { expect, test } from 'vitest';
+import { randomUUID } from 'node:crypto';
+import { describe, expect, test } from 'vitest';
 import { DEFAULT_FILTERS } from '@/domain/discover/filters';
 import { HOUR } from '@/domain/time';
 import { runDueJobs } from '@/functions/jobs/runner';
@@ -6,7 +7,10 @@ import { changeMember } from '@/functions/members/save';
 import { identities } from '@/functions/signIn/accounts';
 import { setRole } from '@/functions/staff/roles';
 import { peopleOn, type Person } from '../support/people';
+import { report } from '../support/safety';
 import { createTestServer } from '../support/server';
+
+const FORBIDDEN = { code: 'forbidden' };
 
 const server = createTestServer();
 const people = peopleOn(server);
@@ -80,6 +84,104 @@ test('a removal needs a reason, a member, and somebody else to make it', async (
     'ownCase',
     'ownHistory',
   ]);
+});
+
+describe('removing a member who has a staff role', () => {
+  async function createStaffMember() {
+    const member = await people.createMember();
+    await setRole(server, { phone: member.phone, role: 'reviewer' });
+    return member;
+  }
+
+  test('is forbidden to a moderator', async () => {
+    const { id: userId } = await createStaffMember();
+    const removal = odessa.call('moderation.remove', { userId, note: 'Unkind.' });
+    await expect(removal).rejects.toMatchObject(FORBIDDEN);
+  });
+
+  test('is forbidden to a moderator who decides a report', async () => {
+    const member = await createStaffMember();
+    const decision = odessa.call('reports.decide', {
+      id: randomUUID(),
+      memberId: member.id,
+      reportIds: [await report(await people.createMember(), member)],
+      outcome: 'remove',
+      note: 'Unkind.',
+    });
+    await expect(decision).rejects.toMatchObject(FORBIDDEN);
+  });
+
+  test('revokes the role, with an audit entry', async () => {
+    const member = await createStaffMember();
+    await ruth.call('moderation.remove', { userId: member.id, note: 'Unkind.' });
+    expect((await member.read()).user).toMatchObject({ status: 'removed', role: null });
+    expect(await ruth.call('moderation.history', { userId: member.id })).toContainEqual({
+      event: 'role_revoked',
+      at: server.now(),
+      actorName: 'Ruth',
+      note: 'Reviewer',
+    });
+  });
+});
+
+test('only a reviewer reads the history of a rejected applicant', async () => {
+  const applicant = await people.createApplicant();
+  await people.decide(applicant, 'rejected', 'Not this time.');
+  const input = { userId: applicant.id };
+  await expect(odessa.call('moderation.history', input)).rejects.toMatchObject(FORBIDDEN);
+  expect(await ruth.call('moderation.history', input)).toMatchObject([
+    { note: 'Not this time.' },
+    { event: 'applied' },
+  ]);
+});
+
+describe('a report of a deleted account, filed after its owner applied again', () => {
+  async function reportAfterReapplying() {
+    const deleted = await people.createMember();
+    const reporter = await people.createMember();
+    await people.match(deleted, reporter);
+    await deleted.call('account.delete', { forfeitsPlan: false });
+    server.clock.now += HOUR;
+    const applicant = await people.createApplicant({ phone: deleted.phone });
+    server.clock.now += HOUR;
+    await report(reporter, deleted);
+    await runDueJobs(server);
+    return applicant;
+  }
+
+  test('is copied to the pending application', async () => {
+    const applicant = await reportAfterReapplying();
+    const id = (await applicant.read()).user.applicationId!;
+    expect(await ruth.call('review.find', { id })).toMatchObject({
+      history: [{ event: 'reported', at: server.now() }],
+    });
+  });
+
+  test('is listed as an event of an earlier account', async () => {
+    const applicant = await reportAfterReapplying();
+    expect(await ruth.call('moderation.history', { userId: applicant.id })).toEqual([
+      { event: 'earlier_reported', at: server.now() },
+      { event: 'applied', at: server.now() - HOUR },
+    ]);
+  });
+});
+
+test('history and vouch are omitted from a reviewer’s own application', async () => {
+  const rejected = await people.createApplicant();
+  await people.decide(rejected, 'rejected', 'Not this time.');
+  await rejected.call('account.delete', { forfeitsPlan: false });
+  const reviewer = await people.createApplicant({ phone: rejected.phone });
+  await setRole(server, { phone: reviewer.phone, role: 'reviewer' });
+  const invitation = { id: randomUUID(), forName: 'Nia', words: 'Kind, if a little stubborn.' };
+  const { code } = await dandre.call('vouching.invite', invitation);
+  await reviewer.call('vouching.redeem', { typed: code });
+
+  const id = (await reviewer.read()).user.applicationId!;
+  expect(await ruth.call('review.find', { id })).toMatchObject({
+    history: [{ event: 'rejected' }],
+    vouch: { words: invitation.words },
+  });
+  expect(await reviewer.call('review.find', { id })).toMatchObject({ history: [], vouch: null });
 });
 
 test('someone who was rejected and applies on a new account comes with their history', async () => {
