@@ -1,6 +1,7 @@
-import { Redirect } from 'expo-router';
+import { router, useFocusEffect } from 'expo-router';
+import { useCallback } from 'react';
 import type { Status } from '@/domain/member/user';
-import { useVisitor } from '@/hooks/session/useMe';
+import { useVisitor, type Me } from '@/hooks/session/useMe';
 import { isDeletionUnderWay } from '@/store/deletion';
 
 const HOMES: Record<Status, string> = {
@@ -12,10 +13,16 @@ const HOMES: Record<Status, string> = {
   removed: '/closed',
 };
 
-export default function Index() {
-  const me = useVisitor();
-  if (isDeletionUnderWay(me !== null)) return <Redirect href="/delete-account" />;
-  if (!me) return <Redirect href="/welcome" />;
+function getHomePath(me: Me | null): string {
+  if (isDeletionUnderWay(me !== null)) return '/delete-account';
+  if (!me) return '/welcome';
   const { role, status } = me.user;
-  return <Redirect href={role && status === 'draft' ? '/console' : HOMES[status]} />;
+  return role && status === 'draft' ? '/console' : HOMES[status];
+}
+
+export default function Index() {
+  const homePath = getHomePath(useVisitor());
+  // `homePath` may already be in the stack, and `Redirect` would add a second instance of it.
+  useFocusEffect(useCallback(() => router.dismissTo(homePath), [homePath]));
+  return null;
 }
