@@ -20,7 +20,10 @@ const SOURCES = [
 
 export function PhotoSourceSheet({ room, onPicked, ...sheet }: PhotoSourceSheetProps) {
   const [onEntry] = useState({ room, onPicked });
-  useEffect(() => void recoverPickedPhotos(onEntry.room).then(onEntry.onPicked), [onEntry]);
+  useEffect(
+    () => void recoverPickedPhotos('profile', onEntry.room).then(onEntry.onPicked),
+    [onEntry],
+  );
   return (
     <ActionSheet
       {...sheet}
@@ -28,7 +31,7 @@ export function PhotoSourceSheet({ room, onPicked, ...sheet }: PhotoSourceSheetP
       actions={SOURCES.map(({ source, icon }) => ({
         icon,
         title: t(`photos.${source}`),
-        onPress: () => pickPhotos(source, room).then(onPicked),
+        onPress: () => pickPhotos('profile', source, room).then(onPicked),
       }))}
     />
   );

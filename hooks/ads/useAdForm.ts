@@ -75,7 +75,7 @@ export function useAdForm(ad: ListedAd | undefined, onSaved: (id: string) => voi
     isPicking,
     async pickPicture() {
       setIsPicking(true);
-      const [picture] = await pickPhotos();
+      const [picture] = await pickPhotos('ad', 'library');
       setIsPicking(false);
       if (picture) upload.mutate(picture.uri);
     },

@@ -1,11 +1,11 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { messageTextSchema } from '@/domain/chat/schema';
 import { check } from '@/domain/schemas';
 import { t } from '@/i18n';
 import { enqueue } from '@/services/chat/outbox';
 import { haptics } from '@/services/haptics';
 import type { LocalPhoto } from '@/services/photos/localPhoto';
-import { pickPhotos, type PhotoSource } from '@/services/photos/pick';
+import { pickPhotos, recoverPickedPhotos, type PhotoSource } from '@/services/photos/pick';
 import { changeDraft, clearDraft, useChatDraft } from '@/store/chatDrafts';
 import { useOwnTyping } from './useTyping';
 
@@ -14,6 +14,9 @@ export function useComposer(matchId: string) {
   const typing = useOwnTyping(matchId);
   const [photo, setPhoto] = useState<LocalPhoto | null>(null);
   const [refused, setRefused] = useState<{ text: string; reason: string }>();
+  useEffect(() => {
+    void recoverPickedPhotos(`chat/${matchId}`).then(([picked]) => picked && setPhoto(picked));
+  }, [matchId]);
 
   function write(text: string) {
     changeDraft(matchId, { text });
@@ -22,7 +25,7 @@ export function useComposer(matchId: string) {
   }
 
   async function addPhoto(source: PhotoSource) {
-    const [picked] = await pickPhotos(source);
+    const [picked] = await pickPhotos(`chat/${matchId}`, source);
     if (!picked) return;
     setPhoto(picked);
     setRefused(undefined);

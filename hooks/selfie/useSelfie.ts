@@ -8,7 +8,9 @@ import { mediaStore } from '@/services/providers/media';
 /** Takes a selfie, and holds it on the device until it is sent. */
 export function useSelfie() {
   const [uri, setUri] = useState<string>();
-  useEffect(() => void recoverPickedPhotos().then(([photo]) => photo && setUri(photo.uri)), []);
+  useEffect(() => {
+    void recoverPickedPhotos('selfie').then(([photo]) => photo && setUri(photo.uri));
+  }, []);
 
   const sending = useMutation({
     async mutationFn(taken: string) {
@@ -19,7 +21,7 @@ export function useSelfie() {
   });
 
   async function take() {
-    const [photo] = await pickPhotos('selfie');
+    const [photo] = await pickPhotos('selfie', 'selfie');
     if (!photo) return;
     setUri(photo.uri);
     sending.reset();

@@ -5,10 +5,20 @@ import { toast } from '@/components/ui/toast';
 import { Refusal, refuse } from '@/domain/errors';
 import { PHOTO_LIMITS } from '@/domain/photos';
 import { t } from '@/i18n';
+import { useSession } from '@/store/session';
+import { accountStorage } from '../accountStorage';
+import { reportError } from '../crashReports';
 import { encodeJpeg } from './encode';
 import type { LocalPhoto } from './localPhoto';
 
 export type PhotoSource = 'library' | 'camera' | 'selfie';
+
+/** What a picked photo is for. */
+type PhotoTarget = 'profile' | 'selfie' | 'ad' | `chat/${string}`;
+
+/** The storage key of the most recently opened picker's `PhotoTarget`. */
+const PICKER_TARGET_KEY = 'pickerTarget';
+const getStorage = () => accountStorage(useSession.getState().userId);
 
 const MEGABYTE = 1024 * 1024;
 const HEIC = /hei[cf]$/i;
@@ -57,10 +67,12 @@ async function prepareAll({ assets }: ImagePicker.ImagePickerResult, limit: numb
  * access or a file that it cannot use, and never rejects.
  */
 export async function pickPhotos(
-  source: PhotoSource = 'library',
+  target: PhotoTarget,
+  source: PhotoSource,
   limit = 1,
 ): Promise<LocalPhoto[]> {
   if (!(await mayOpen(source))) return [];
+  getStorage().setItem(PICKER_TARGET_KEY, target).catch(reportError);
   const { front, back } = ImagePicker.CameraType;
   const picking =
     source !== 'library'
@@ -73,8 +85,9 @@ export async function pickPhotos(
   return picking.then((result) => prepareAll(result, limit), explain);
 }
 
-/** What was picked just before Android restarted the app, which it may do behind the picker. */
-export async function recoverPickedPhotos(limit = 1): Promise<LocalPhoto[]> {
+/** Android may restart the app while the picker is open. Returns that result, if it was for `target`. */
+export async function recoverPickedPhotos(target: PhotoTarget, limit = 1): Promise<LocalPhoto[]> {
+  if ((await getStorage().getItem(PICKER_TARGET_KEY)) !== target) return [];
   const result = await ImagePicker.getPendingResultAsync();
   return result && 'assets' in result ? prepareAll(result, limit) : [];
 }
