@@ -26,12 +26,14 @@ export function useThread({ id, lastMessage }: Match) {
     gather(live.data);
   }
 
-  // A chat that was never opened on this device still shows its latest message when cut off.
   const isLoading = live.isLoading && lastMessage !== null;
-  const messages = useMemo(
-    () => (gathered.length === 0 && lastMessage ? [lastMessage] : gathered),
-    [gathered, lastMessage],
-  );
+  // Offline, `lastMessage` can be newer than the cached thread. Append it unless `seq` has a gap.
+  const messages = useMemo(() => {
+    if (!lastMessage) return gathered;
+    const lastCached = gathered.at(-1);
+    const isContiguous = !lastCached || lastMessage.seq === lastCached.seq + 1;
+    return isContiguous ? [...gathered, lastMessage] : gathered;
+  }, [gathered, lastMessage]);
 
   const page = useMutation({
     mutationFn: (seq: number) => readList<Message>(messagesBefore(id, seq)),

@@ -4,7 +4,7 @@ import type { PhotoRef } from '@/domain/photos';
 import { mediaStore } from '@/services/providers/media';
 import { queryClient } from '@/services/queryClient';
 
-const RENEWALS_IN_A_ROW = 2;
+const MAX_CONSECUTIVE_RETRIES = 2;
 
 /** A key keeps its first URL until that fails, so a refreshed list does not load its photos again. */
 export function usePhotoUrl(photo: PhotoRef) {
@@ -15,15 +15,18 @@ export function usePhotoUrl(photo: PhotoRef) {
     initialData: photo.url,
     staleTime: Infinity,
   });
-  const renewals = useRef(0);
+  // Keyed by `photo.key`, because a list recycles a row for other photos.
+  const retryCounts = useRef<Record<string, number>>({});
 
   return {
     url,
     onLoad() {
-      renewals.current = 0;
+      retryCounts.current = {};
     },
     onError() {
-      if (renewals.current++ >= RENEWALS_IN_A_ROW) return;
+      const retryCount = retryCounts.current[photo.key] ?? 0;
+      if (retryCount >= MAX_CONSECUTIVE_RETRIES) return;
+      retryCounts.current = { [photo.key]: retryCount + 1 };
       if (photo.url && photo.url !== url) queryClient.setQueryData(queryKey, photo.url);
       else void refetch();
     },
