@@ -8,7 +8,8 @@ import { ConnectionBanner } from '@/components/shell/ConnectionBanner';
 import { GuardedStack } from '@/components/shell/GuardedStack';
 import { AppFrame } from '@/components/ui/AppFrame';
 import { UiProvider } from '@/components/ui/UiProvider';
-import { queryClient, watchDevice } from '@/services/queryClient';
+import { watchDevice } from '@/services/device';
+import { queryClient } from '@/services/queryClient';
 import { startSession } from '@/services/session';
 
 export { CrashScreen as ErrorBoundary } from '@/components/shell/CrashScreen';

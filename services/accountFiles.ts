@@ -1,12 +1,16 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import { Image } from 'expo-image';
 
-const folder = () => new Directory(Paths.document, 'account');
-const fileOf = (name: string) => new File(folder(), name);
+const getDocumentDirectory = () => new Directory(Paths.document, 'account');
+/** For files that the OS may evict. It is deleted at sign-out. */
+export const getCacheDirectory = () => new Directory(Paths.cache, 'account');
+/** The output directory of expo-image-manipulator, which holds every picked photo. */
+const getEncodedPhotoDirectory = () => new Directory(Paths.cache, 'ImageManipulator');
+const fileOf = (name: string) => new File(getDocumentDirectory(), name);
 
 /** Copies a file to where it outlives a restart, until it is dropped or its account signs out. */
 export async function keepFile(name: string, uri: string): Promise<void> {
-  folder().create({ idempotent: true });
+  getDocumentDirectory().create({ idempotent: true });
   new File(uri).copy(fileOf(name));
 }
 
@@ -20,6 +24,9 @@ export async function dropFile(name: string): Promise<void> {
 }
 
 export async function dropAllFiles(): Promise<void> {
-  if (folder().exists) folder().delete();
+  const directories = [getDocumentDirectory(), getCacheDirectory(), getEncodedPhotoDirectory()];
+  for (const directory of directories) {
+    if (directory.exists) directory.delete();
+  }
   await Image.clearDiskCache();
 }

@@ -5,15 +5,17 @@ import { refuse } from '@/domain/errors';
 import { SECOND } from '@/domain/time';
 import type { InputOf, OperationName, ReplyOf } from '@/functions/features';
 import { useConnection } from '@/store/connection';
+import { useSession } from '@/store/session';
 import { setServerTime } from './clock';
 import { auth, firebaseApp } from './firebase';
 
 export type { InputOf, OperationName, ReplyOf };
 
 const TRIES_WHEN_BUSY = 3;
+const REQUEST_TIMEOUT = 30 * SECOND;
 
 const api = httpsCallableFromURL<Call, Answer>(getFunctions(firebaseApp), settings.apiUrl, {
-  timeout: 30 * SECOND,
+  timeout: REQUEST_TIMEOUT,
 });
 
 async function reach(request: Call): Promise<Answer> {
@@ -25,10 +27,16 @@ async function reach(request: Call): Promise<Answer> {
 
 async function send(request: Call, triesLeft = TRIES_WHEN_BUSY): Promise<unknown> {
   if (!useConnection.getState().online) refuse('offline');
+  const sentAt = Date.now();
+  const senderId = useSession.getState().userId;
   const answer = await reach(request).catch(() => null);
   useConnection.setState({ reachable: answer !== null });
   if (!answer) refuse('unreachable');
-  setServerTime(answer.now);
+  // Exceeding the timeout means that the app was suspended, so `answer.now` is stale.
+  if (Date.now() - sentAt < REQUEST_TIMEOUT) setServerTime(answer.now);
+  // After an account switch, the new account must neither receive this reply nor retry the request.
+  const currentUserId = useSession.getState().userId;
+  if (senderId && currentUserId && currentUserId !== senderId) refuse('signedOut');
   if ('reply' in answer) return answer.reply;
 
   const { code, details } = answer.refusal;

@@ -1,6 +1,5 @@
 import { Refusal, refuse } from '@/domain/errors';
 import { SECOND } from '@/domain/time';
-import { useConnection } from '@/store/connection';
 import type { ListSource } from './firestore';
 
 const TIME_LIMIT = 15 * SECOND;
@@ -10,7 +9,7 @@ export const loadFirestore = () => import('./firestore').catch(() => refuse('unr
 
 export const isDenied = ({ code }: { code?: string }) => code === 'permission-denied';
 
-const asRefusal = (error: { code?: string }) =>
+export const throwAsRefusal = (error: { code?: string }) =>
   refuse(isDenied(error) ? 'forbidden' : 'unreachable');
 
 /** Without a connection the SDK neither answers nor fails. */
@@ -24,15 +23,5 @@ export function withinTimeLimit<Value>(waiting: Promise<Value>): Promise<Value> 
 /** Reads a query once, from the server. */
 export async function readList<Item>(source: ListSource): Promise<Item[]> {
   const firestore = await loadFirestore();
-  return (await firestore.readList(source).catch(asRefusal)) as Item[];
-}
-
-/** Merges fields into a document that the signed-in person owns. */
-export async function saveOwn<Data extends object>(
-  path: string,
-  fields: Partial<Data>,
-): Promise<void> {
-  if (!useConnection.getState().online) refuse('offline');
-  const firestore = await loadFirestore();
-  await withinTimeLimit(firestore.merge(path, fields).catch(asRefusal));
+  return (await firestore.readList(source).catch(throwAsRefusal)) as Item[];
 }

@@ -2,7 +2,9 @@ import settings from '@settings';
 import {
   collection,
   connectFirestoreEmulator,
+  disableNetwork,
   doc,
+  enableNetwork,
   getDocsFromServer,
   initializeFirestore,
   limit,
@@ -81,6 +83,11 @@ export function listen(
 
 export async function readList(source: ListSource): Promise<unknown[]> {
   return itemsOf(await getDocsFromServer(queryOf(source)));
+}
+
+/** Reconnects without backoff. Both calls are queued together, so that no read runs between them. */
+export async function restartNetwork(): Promise<void> {
+  await Promise.all([disableNetwork(db), enableNetwork(db)]);
 }
 
 export function merge(path: string, fields: object): Promise<void> {

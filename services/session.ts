@@ -4,6 +4,7 @@ import { dropAllFiles } from './accountFiles';
 import { handStorageTo, lastOwner } from './accountStorage';
 import { reportError } from './crashReports';
 import { auth } from './firebase';
+import { dismissNotifications } from './notifications/dismiss';
 import { keepCacheFor } from './queryCache';
 import { queryClient } from './queryClient';
 
@@ -12,12 +13,13 @@ let stopKeepingCache: (() => void) | undefined;
 async function switchTo(userId: string | null): Promise<void> {
   const { userId: current } = useSession.getState();
   if (current === userId) return;
-  const erased = handStorageTo(userId);
+  // The write fails when the device's storage is full, which must not block the sign-in.
+  const erased = handStorageTo(userId).catch(reportError);
   // The screens go first, so that none asks for the last account's data again.
   if (current) useSession.setState({ userId: null });
   stopKeepingCache?.();
   await erased;
-  if (current) await dropAllFiles().catch(reportError);
+  if (current) await Promise.all([dropAllFiles(), dismissNotifications()]).catch(reportError);
   queryClient.clear();
   stopKeepingCache = userId ? await keepCacheFor(userId) : undefined;
   useSession.setState({ userId });

@@ -2,7 +2,7 @@ import { useEffect } from 'react';
 import { answersOf, NO_ANSWERS, type Answers, type Draft } from '@/domain/application/draft';
 import { useMe, useOwnDocument } from '@/hooks/session/useMe';
 import { useMyProfile } from '@/hooks/session/useMyProfile';
-import { saveOwn } from '@/services/documents';
+import { saveOwnDocument } from '@/services/ownDocuments';
 import { useConnection } from '@/store/connection';
 import { useUnsavedDraft } from '@/store/draft';
 
@@ -36,7 +36,7 @@ export function useDraftSaving(): void {
         useUnsavedDraft.setState({ unsaved: null });
     };
     // After a failure the edits stay on the device, and go with the next save or with Submit.
-    const save = () => saveOwn(`drafts/${id}`, unsaved).then(forget, () => undefined);
+    const save = () => saveOwnDocument(`drafts/${id}`, unsaved).then(forget, () => undefined);
     const timer = setTimeout(save, TYPING_PAUSE);
     return () => clearTimeout(timer);
   }, [id, online, unsaved]);

@@ -6,7 +6,7 @@ import { useLiveDocument } from '@/hooks/server/useLive';
 import { useMe } from '@/hooks/session/useMe';
 import { typingPath } from '@/services/chat/sources';
 import { serverNow } from '@/services/clock';
-import { saveOwn } from '@/services/documents';
+import { saveOwnDocument } from '@/services/ownDocuments';
 
 export function usePartnerTyping(match: Match, lastWroteAt: number): boolean {
   const path = typingPath(match.id, partnerIn(match, useMe().id));
@@ -33,7 +33,9 @@ export function useOwnTyping(matchId: string) {
       if (now < renewAt.current) return;
       renewAt.current = now + TYPING_LASTS / 2;
       // Nothing is lost if this never arrives.
-      saveOwn<Typing>(typingPath(matchId, id), { until: now + TYPING_LASTS }).catch(() => {});
+      saveOwnDocument<Typing>(typingPath(matchId, id), { until: now + TYPING_LASTS }).catch(
+        () => {},
+      );
     },
     end() {
       renewAt.current = 0;

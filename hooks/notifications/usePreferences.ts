@@ -2,7 +2,7 @@ import { useMemo } from 'react';
 import { DEFAULT_PREFERENCES, type Preferences } from '@/domain/push';
 import { showError } from '@/hooks/server/useChange';
 import { useMe, useOwnDocument } from '@/hooks/session/useMe';
-import { saveOwn } from '@/services/documents';
+import { saveOwnDocument } from '@/services/ownDocuments';
 
 /** `preferences` holds the defaults until `query` has loaded. */
 export function usePreferences() {
@@ -13,7 +13,7 @@ export function usePreferences() {
   /** Resolves to whether it was saved. A failure is shown in a toast. */
   async function save(change: Partial<Preferences>): Promise<boolean> {
     try {
-      await saveOwn(`preferences/${id}`, change);
+      await saveOwnDocument(`preferences/${id}`, change);
       return true;
     } catch (error) {
       showError(error);

@@ -1,3 +1,4 @@
+import { focusManager } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { MINUTE } from '@/domain/time';
 import { serverNow } from '@/services/clock';
@@ -13,5 +14,13 @@ export function useNow(deadline = Infinity): number {
     );
     return () => clearTimeout(timer);
   }, [now, deadline]);
+  // Android's timers do not advance while the device sleeps.
+  useEffect(
+    () =>
+      focusManager.subscribe((isFocused) => {
+        if (isFocused) setNow(serverNow());
+      }),
+    [],
+  );
   return now;
 }

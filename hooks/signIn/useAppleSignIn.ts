@@ -1,4 +1,5 @@
-import { useMutation, useQuery } from '@tanstack/react-query';
+import { useMutation } from '@tanstack/react-query';
+import { useEffect, useState } from 'react';
 import { showError } from '@/hooks/server/useChange';
 import { call } from '@/services/api';
 import { appleSheet } from '@/services/providers/apple';
@@ -11,11 +12,9 @@ async function signInWithApple(): Promise<void> {
 }
 
 export function useAppleSignIn() {
-  const { data: available = false } = useQuery({
-    queryKey: ['appleAvailable'],
-    queryFn: () => appleSheet.isAvailable(),
-    networkMode: 'always',
-  });
+  // Not a query, because sign-out clears the query cache just after Welcome mounts.
+  const [available, setAvailable] = useState(false);
+  useEffect(() => void appleSheet.isAvailable().then(setAvailable), []);
   const { mutate, isPending } = useMutation({ mutationFn: signInWithApple, onError: showError });
   return { available, busy: isPending, start: () => mutate() };
 }

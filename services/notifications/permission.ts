@@ -1,16 +1,12 @@
-import { isRunningInExpoGo } from 'expo';
 import { openSettings } from 'expo-linking';
 import { Platform } from 'react-native';
 import { t } from '@/i18n';
+import { canLoadLibrary, loadLibrary } from './library';
 
 export type PushPermission = 'undetermined' | 'granted' | 'denied' | 'unavailable';
 
-// Merely importing the library throws in Expo Go on Android.
-const isUnavailable = () => Platform.OS === 'android' && isRunningInExpoGo();
-const loadLibrary = () => import('expo-notifications');
-
 export async function readPermission(): Promise<PushPermission> {
-  if (isUnavailable()) return 'unavailable';
+  if (!canLoadLibrary()) return 'unavailable';
   const { granted, canAskAgain } = await (await loadLibrary()).getPermissionsAsync();
   if (granted) return 'granted';
   return canAskAgain ? 'undetermined' : 'denied';

@@ -1,6 +1,7 @@
 import { provider as push } from '@provider/push/app';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { call } from '../api';
+import { withinTimeLimit } from '../documents';
 
 /** Outlives a sign-out, so that one made offline can still free the token later. */
 const CLAIMED_TOKEN_KEY = 'pushToken';
@@ -10,7 +11,8 @@ let handing = Promise.resolve();
 
 async function claim(): Promise<void> {
   if (!push) return;
-  const token = await push.register();
+  // `register` never settles if the push service is unreachable, which would block `release`.
+  const token = await withinTimeLimit(push.register());
   await AsyncStorage.setItem(CLAIMED_TOKEN_KEY, token);
   await call('notifications.register', { token });
 }

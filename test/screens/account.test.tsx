@@ -20,6 +20,7 @@ jest.mock('@/services/notifications/permission', () => ({ readPermission: async 
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn(async () => {}) }));
 jest.mock('expo-file-system', () => ({
   Paths: {},
+  Directory: class {},
   File: class {
     uri = 'file:///export.zip';
     exists = true;

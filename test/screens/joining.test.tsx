@@ -15,10 +15,12 @@ import { EditProfileScreen } from '@/screens/profile/EditProfileScreen';
 import { ClosedScreen } from '@/screens/joining/ClosedScreen';
 import { ChangesScreen } from '@/screens/console/ChangesScreen';
 import { SECOND } from '@/domain/time';
+import { useDraftSaving } from '@/hooks/application/useDraft';
 import { signIn } from '@/services/session';
 import { useUnsavedDraft } from '@/store/draft';
 import { HOUSTON } from '@/test/support/samples';
 import { callsTo } from './support/api';
+import { merge } from './support/firestore';
 import { advance, renderScreen } from './support/renderScreen';
 import { MY_ID, NOW, sampleProfile } from './support/samples';
 
@@ -55,8 +57,8 @@ async function press(name: string | RegExp) {
   await advance(10);
 }
 
-const openStep = (step: string) =>
-  open(ApplicationStepScreen, {
+const openStep = (step: string, component = ApplicationStepScreen) =>
+  open(component, {
     route: 'application/[step]',
     url: `/application/${step}`,
     user: { status: 'draft' },
@@ -126,6 +128,19 @@ test('a held photo moves, and denied access leads to Settings', async () => {
   await press('Choose from your photos');
   screen.getByText('Akoma can’t open your photos');
   screen.getByRole('button', { name: 'Open Settings' });
+});
+
+test('a saved answer stays in its field when the listener has not received the write', async () => {
+  function StepWithAutosave() {
+    useDraftSaving();
+    return <ApplicationStepScreen />;
+  }
+  await openStep('about', StepWithAutosave);
+  merge.mockResolvedValueOnce();
+  fireEvent.changeText(screen.getByDisplayValue(sampleProfile().about), 'Written on the train');
+  await advance(SECOND);
+  expect(useUnsavedDraft.getState().unsaved).toBeNull();
+  expect(screen.getByDisplayValue('Written on the train')).toBeOnTheScreen();
 });
 
 const SENT_BACK = {

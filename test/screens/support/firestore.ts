@@ -32,3 +32,5 @@ export const readList = jest.fn(async (source: ListSource) => read(source));
 export const merge = jest.fn(async (path: string, fields: object) =>
   write({ [path]: { ...documents[path], ...fields } }),
 );
+
+export const restartNetwork = jest.fn(async () => {});
