@@ -4,7 +4,7 @@ import { defineConfig } from '@playwright/test';
 process.env.METADATA_SERVER_DETECTION = 'none';
 
 // Metro's development bundle takes several times as long to load as an exported one.
-const patience = process.env.AKOMA_ATTACHED ? 3 : 1;
+const timeoutMultiplier = process.env.AKOMA_ATTACHED ? 3 : 1;
 
 export default defineConfig({
   testDir: 'test/e2e',
@@ -13,15 +13,15 @@ export default defineConfig({
   forbidOnly: !process.env.AKOMA_ATTACHED,
   retries: 0,
   workers: process.env.AKOMA_ATTACHED ? 1 : 2,
-  timeout: 120_000 * patience,
-  expect: { timeout: 20_000 * patience },
+  timeout: 120_000 * timeoutMultiplier,
+  expect: { timeout: 30_000 * timeoutMultiplier },
   use: {
     baseURL: process.env.AKOMA_APP_URL,
     viewport: { width: 390, height: 844 },
     locale: 'en-US',
     timezoneId: 'America/New_York',
-    actionTimeout: 20_000 * patience,
-    navigationTimeout: 60_000 * patience,
+    actionTimeout: 30_000 * timeoutMultiplier,
+    navigationTimeout: 60_000 * timeoutMultiplier,
     screenshot: 'only-on-failure',
     launchOptions: { executablePath: process.env.AKOMA_CHROMIUM },
   },

@@ -98,6 +98,8 @@ export async function startEmulators(profile: Profile, functions: FunctionsMode,
       // Otherwise the functions are listed through a random port, open on every interface.
       FIREBASE_FUNCTIONS_DISCOVERY_OUTPUT_PATH: 'true',
       FUNCTIONS_DISCOVERY_TIMEOUT: '120',
+      // Each concurrent request starts a process. The default limit of 50 can stall two cores.
+      FUNCTIONS_EMULATOR_PARALLEL: '4',
       NO_UPDATE_NOTIFIER: '1',
     },
     isReady: () => ready,

@@ -24,6 +24,15 @@ async function onStack(
   return work({ ...running.env, AKOMA_ATTACHED: '1' });
 }
 
+/** Tests tagged `@load` run last and alone, because they saturate the shared emulators. */
+async function runBrowserTests(run: Run): Promise<Tally> {
+  if (run.args.length > 0) return playwright(run);
+  return sum([
+    await playwright({ ...run, args: ['--grep-invert=@load'] }),
+    await playwright({ ...run, args: ['--grep=@load', '--output=test-results/load'] }),
+  ]);
+}
+
 export const STAGES = {
   lint: async ({ print }) =>
     sum([
@@ -52,7 +61,7 @@ export const STAGES = {
   browser: async (run) => {
     const AKOMA_CHROMIUM = await provideChromium(run.print);
     return onStack({ ...run, app: true }, (env) =>
-      playwright({ ...run, env: { ...env, AKOMA_CHROMIUM } }),
+      runBrowserTests({ ...run, env: { ...env, AKOMA_CHROMIUM } }),
     );
   },
 } satisfies Record<string, (run: StageRun) => Promise<Tally>>;

@@ -59,7 +59,7 @@ function recordTargets(page: Page) {
   return targets;
 }
 
-test('200 messages through dropped connections, lost replies, a reload and a wrong clock arrive once, in one order', async ({
+test('200 messages through dropped connections, lost replies, a reload and a wrong clock arrive once, in one order @load', async ({
   people,
   openAs,
 }) => {
