@@ -1,6 +1,6 @@
-import { GrpcStatus } from 'firebase-admin/firestore';
 import { tierAt } from '@/domain/billing/entitlement';
 import { refuse } from '@/domain/errors';
+import { isContentionError } from './core/contention';
 import { readAll } from './core/firestore';
 import { requireAccess, requireValid, type Caller, type Operation } from './core/operation';
 import { callsThisHour, countCall, rates } from './core/rates';
@@ -10,12 +10,6 @@ import { operations, type InputOf, type OperationName, type ReplyOf } from './fe
 import { entitlements, users } from './members/collections';
 
 const table = new Map<unknown, Operation>(Object.entries(operations));
-
-const CONTENTION: unknown[] = [
-  GrpcStatus.ABORTED,
-  GrpcStatus.DEADLINE_EXCEEDED,
-  GrpcStatus.RESOURCE_EXHAUSTED,
-];
 
 // Far above any real input, so that a huge one is turned away before it is examined.
 const MOST_INPUT_CHARACTERS = 64_000;
@@ -73,8 +67,7 @@ export async function route(
   try {
     return await run(server, userId, name, input);
   } catch (error) {
-    if (error instanceof Error && 'code' in error && CONTENTION.includes(error.code))
-      refuse('busy');
+    if (isContentionError(error)) refuse('busy');
     throw error;
   }
 }
