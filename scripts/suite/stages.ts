@@ -24,12 +24,15 @@ async function onStack(
   return work({ ...running.env, AKOMA_ATTACHED: '1' });
 }
 
-/** Tests tagged `@load` run last and alone, because they saturate the shared emulators. */
+/**
+ * Tests tagged `@load` run alone, because they saturate the emulators. They run first, because the
+ * Firestore emulator keeps the listeners of closed pages, and each one slows every later commit.
+ */
 async function runBrowserTests(run: Run): Promise<Tally> {
   if (run.args.length > 0) return playwright(run);
   return sum([
-    await playwright({ ...run, args: ['--grep-invert=@load'] }),
     await playwright({ ...run, args: ['--grep=@load', '--output=test-results/load'] }),
+    await playwright({ ...run, args: ['--grep-invert=@load', '--output=test-results/default'] }),
   ]);
 }
 
