@@ -23,7 +23,7 @@ export async function dropFile(name: string): Promise<void> {
   if (fileOf(name).exists) fileOf(name).delete();
 }
 
-export async function dropAllFiles(): Promise<void> {
+export async function deleteAccountFiles(): Promise<void> {
   const directories = [getDocumentDirectory(), getCacheDirectory(), getEncodedPhotoDirectory()];
   for (const directory of directories) {
     if (directory.exists) directory.delete();

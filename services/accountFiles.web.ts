@@ -14,7 +14,7 @@ export async function dropFile(name: string): Promise<void> {
   await (await caches.open(FOLDER)).delete(`/${name}`);
 }
 
-export async function dropAllFiles(): Promise<void> {
+export async function deleteAccountFiles(): Promise<void> {
   // A page that is not served over HTTPS has no such storage.
   if ('caches' in window) await caches.delete(FOLDER);
 }

@@ -25,7 +25,7 @@ async function reach(request: Call): Promise<Answer> {
   return (await api(request)).data;
 }
 
-async function send(request: Call, triesLeft = TRIES_WHEN_BUSY): Promise<unknown> {
+async function sendRequest(request: Call, triesLeft = TRIES_WHEN_BUSY): Promise<unknown> {
   if (!useConnection.getState().online) refuse('offline');
   const sentAt = Date.now();
   const senderId = useSession.getState().userId;
@@ -40,7 +40,7 @@ async function send(request: Call, triesLeft = TRIES_WHEN_BUSY): Promise<unknown
   if ('reply' in answer) return answer.reply;
 
   const { code, details } = answer.refusal;
-  if (code === 'busy' && triesLeft > 1) return send(request, triesLeft - 1);
+  if (code === 'busy' && triesLeft > 1) return sendRequest(request, triesLeft - 1);
   return refuse(code, details);
 }
 
@@ -50,5 +50,5 @@ export function call<Name extends OperationName>(
   input: InputOf<Name>,
 ): Promise<ReplyOf<Name>> {
   // The SDK would send an undefined field as null.
-  return send({ name, input: JSON.parse(JSON.stringify(input)) }) as Promise<ReplyOf<Name>>;
+  return sendRequest({ name, input: JSON.parse(JSON.stringify(input)) }) as Promise<ReplyOf<Name>>;
 }

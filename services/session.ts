@@ -1,6 +1,6 @@
 import { onAuthStateChanged, signInWithCustomToken } from 'firebase/auth';
 import { useSession } from '@/store/session';
-import { dropAllFiles } from './accountFiles';
+import { deleteAccountFiles } from './accountFiles';
 import { handStorageTo, lastOwner } from './accountStorage';
 import { reportError } from './crashReports';
 import { auth } from './firebase';
@@ -19,7 +19,7 @@ async function switchTo(userId: string | null): Promise<void> {
   if (current) useSession.setState({ userId: null });
   stopKeepingCache?.();
   await erased;
-  if (current) await Promise.all([dropAllFiles(), dismissNotifications()]).catch(reportError);
+  if (current) await Promise.all([deleteAccountFiles(), dismissNotifications()]).catch(reportError);
   queryClient.clear();
   stopKeepingCache = userId ? await keepCacheFor(userId) : undefined;
   useSession.setState({ userId });

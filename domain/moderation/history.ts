@@ -20,8 +20,11 @@ export const fromEarlierAccount = ({ event, at }: HistoryEvent): HistoryLine => 
   at,
 });
 
-/** What only the phone number or Apple id remembers. The audit log has this account's decisions. */
-export function rememberedLines(history: IdentityEvent[], accountCreatedAt: number): HistoryLine[] {
+/** The entries of `history` that the audit log lacks: reports, and every event of an earlier account. */
+export function buildIdentityHistoryLines(
+  history: IdentityEvent[],
+  accountCreatedAt: number,
+): HistoryLine[] {
   return history.flatMap(({ event, at, afterDeletion }) => {
     if (afterDeletion || at < accountCreatedAt) return fromEarlierAccount({ event, at });
     return event === 'reported' ? { event, at } : [];

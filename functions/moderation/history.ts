@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import { refuse } from '@/domain/errors';
-import { rememberedLines, type HistoryLine } from '@/domain/moderation/history';
+import { buildIdentityHistoryLines, type HistoryLine } from '@/domain/moderation/history';
 import { idSchema } from '@/domain/schemas';
 import { applications } from '../application/collections';
 import { readAll, readQuery } from '../core/firestore';
@@ -33,7 +33,7 @@ export const history = operation({
     );
     const lines: HistoryLine[] = [
       ...logged.map(({ action, at, actorName, note }) => ({ event: action, at, actorName, note })),
-      ...rememberedLines(identity?.history ?? [], user?.createdAt ?? 0),
+      ...buildIdentityHistoryLines(identity?.history ?? [], user?.createdAt ?? 0),
       ...applied.map(({ submittedAt }) => ({ event: 'applied' as const, at: submittedAt })),
     ];
     return lines.sort((a, b) => b.at - a.at).slice(0, NEWEST_LINES);

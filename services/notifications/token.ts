@@ -9,15 +9,15 @@ const CLAIMED_TOKEN_KEY = 'pushToken';
 let holder: string | null | undefined;
 let handing = Promise.resolve();
 
-async function claim(): Promise<void> {
+async function registerToken(): Promise<void> {
   if (!push) return;
-  // `register` never settles if the push service is unreachable, which would block `release`.
+  // `register` never settles if the push service is unreachable, which would block `unregisterToken`.
   const token = await withinTimeLimit(push.register());
   await AsyncStorage.setItem(CLAIMED_TOKEN_KEY, token);
   await call('notifications.register', { token });
 }
 
-async function release(): Promise<void> {
+async function unregisterToken(): Promise<void> {
   const token = await AsyncStorage.getItem(CLAIMED_TOKEN_KEY);
   if (!token) return;
   await call('notifications.unregister', { token });
@@ -28,7 +28,7 @@ async function release(): Promise<void> {
 export function handPushTokenTo(userId: string | null): void {
   handing = handing.then(async () => {
     if (holder === userId) return;
-    const [{ status }] = await Promise.allSettled([userId ? claim() : release()]);
+    const [{ status }] = await Promise.allSettled([userId ? registerToken() : unregisterToken()]);
     holder = status === 'fulfilled' ? userId : undefined;
   });
 }
