@@ -70,8 +70,3 @@ export function isIncognito(
 export function isPaused({ pausedFrom }: Pick<Listing, 'pausedFrom'>, now: number): boolean {
   return pausedFrom !== null && now >= pausedFrom;
 }
-
-/** The fields with which a member limits who sees them. */
-export function getVisibilitySettings({ incognitoUntil, pausedFrom, hiddenNumbers }: Listing) {
-  return { incognitoUntil, pausedFrom, hiddenNumbers };
-}

@@ -1,6 +1,6 @@
 import { isDeepStrictEqual } from 'node:util';
 import { LIST_DEFINITIONS, type LikesList } from '@/domain/likes/lists';
-import { getVisibilitySettings, isPaused, type Listing } from '@/domain/member/listing';
+import { isPaused, type Listing } from '@/domain/member/listing';
 import { canSee } from '@/domain/member/visibility';
 import { flip } from '@/domain/pair/pair';
 import { swipeOf } from '@/domain/pair/records';
@@ -9,6 +9,7 @@ import { pagesOf, readAll, readEach, type Writer } from '../core/firestore';
 import type { Server } from '../core/server';
 import { defineJob } from '../jobs/queue';
 import { listings } from '../members/collections';
+import { hasVisibilityChanged } from '../members/visibilityChange';
 import { readPairs, swipeRef, swipes } from '../pairs/collections';
 
 interface ExclusionPayload {
@@ -77,11 +78,7 @@ export function enqueueSwipeRestore(
   if (!before || !after) return;
   const userId = after.id;
   const orientationChanged = !isDeepStrictEqual(getOrientation(before), getOrientation(after));
-  const visibilityChanged = !isDeepStrictEqual(
-    getVisibilitySettings(before),
-    getVisibilitySettings(after),
-  );
-  if (orientationChanged || visibilityChanged) {
+  if (orientationChanged || hasVisibilityChanged(before, after)) {
     restoreSwipes.enqueue(server, writer, { field: 'hiddenId', userId });
   }
   // Interest must be mutual, so orientation also filters the member's own lists.

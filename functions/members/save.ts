@@ -11,7 +11,7 @@ import { placeInRosters } from '../discover/rosters';
 import { indexHiders } from '../hiding/hiders';
 import { followPlan } from '../incognito/lapse';
 import { enqueueSwipeRestore } from '../likes/exclusion';
-import { followCover } from '../requests/withhold';
+import { enqueueRequestReview } from '../requests/withhold';
 import { followSelfie } from '../selfie/follow';
 import { entitlements, listings, profiles, users } from './collections';
 
@@ -68,7 +68,7 @@ export async function saveMember(
   writeChange(transaction, entitlements(server).doc(id), before.entitlement, after.entitlement);
   writeChange(transaction, listings(server).doc(id), listedBefore, listed);
   indexHiders(server, transaction, listedBefore, listed);
-  followCover(server, transaction, listedBefore, listed);
+  enqueueRequestReview(server, transaction, listedBefore, listed);
   enqueueSwipeRestore(server, transaction, listedBefore, listed);
   return { ...after, user, profile };
 }

@@ -1,8 +1,8 @@
-import { isDeepStrictEqual } from 'node:util';
-import { getVisibilitySettings, type Listing } from '@/domain/member/listing';
+import type { Listing } from '@/domain/member/listing';
 import { forEachIn, type Writer } from '../core/firestore';
 import type { Server } from '../core/server';
 import { defineJob } from '../jobs/queue';
+import { hasVisibilityChanged } from '../members/visibilityChange';
 import { readVisible } from '../members/encounters';
 import { applyEvent } from '../pairs/change';
 import { directMessages, readPair } from '../pairs/collections';
@@ -33,17 +33,12 @@ export const reviewRequests = defineJob<{ fromId: string; toId?: string }>({
 });
 
 /** Has a member's requests reviewed when they change who may see them. */
-export function followCover(
+export function enqueueRequestReview(
   server: Server,
   writer: Writer,
   before: Listing | null,
   after: Listing | null,
 ): void {
-  if (
-    !before ||
-    !after ||
-    isDeepStrictEqual(getVisibilitySettings(before), getVisibilitySettings(after))
-  )
-    return;
+  if (!before || !after || !hasVisibilityChanged(before, after)) return;
   reviewRequests.enqueue(server, writer, { fromId: after.id });
 }
