@@ -6,6 +6,7 @@ import { CARDS_BETWEEN_ADS } from '@/domain/discover/deck';
 import { sendAs } from '@/test/e2e/support/chat';
 import { block, report, writeTo } from '@/test/support/safety';
 import { SAMPLE_FORM } from '@/test/support/samples';
+import { sendSelfie } from '@/test/support/trust';
 
 import type { Extra } from './scene';
 
@@ -39,6 +40,21 @@ export const longApplicant: Extra = (people) => people.createApplicant(LONG);
 export const loner: Extra = (people) => people.createMember();
 
 export const vip: Extra = (people) => people.createMember({ tier: 'vip' });
+
+export const createLapsedIncognitoMember: Extra = async (people) => {
+  const member = await people.createMember({ tier: 'vip' });
+  await member.call('incognito.set', { on: true });
+  await people.grantPlan(member, 'vip', Date.now() - 1);
+  return member;
+};
+
+export const createMemberWithRefusedSelfie: Extra = async (people) => {
+  const member = await people.createMember();
+  const { userId, key } = await sendSelfie(people, member);
+  const reviewer = await people.createStaff();
+  await reviewer.call('selfie.refuse', { userId, key, reason: 'We couldn’t see your face.' });
+  return member;
+};
 
 export const justAccepted: Extra = async (people) => {
   const her = await people.createMember({ seenIntros: [] });

@@ -1,9 +1,15 @@
 import type { Page, Route } from '@playwright/test';
 
+import { idOf } from '@/dev/community/acting';
+import type { Name } from '@/dev/community/cast';
 import { settings } from '@/dev/hub/settings';
+import { TYPING_LASTS } from '@/domain/chat/typing';
+import { pairId } from '@/domain/pair/pair';
+import { SECOND } from '@/domain/time';
 import type { OperationName } from '@/functions/features';
+import { typingPath } from '@/services/chat/sources';
 import { goOffline, operationOf } from '@/test/e2e/support/chat';
-import { portraitPath } from '@/test/e2e/support/fixtures';
+import { portraitPath, server } from '@/test/e2e/support/fixtures';
 
 import type { Step } from './scene';
 
@@ -50,6 +56,17 @@ export const choosePhoto =
   async (page) => {
     const [chooser] = await Promise.all([page.waitForEvent('filechooser'), press(button)(page)]);
     await chooser.setFiles(portraitPath(picture));
+  };
+
+export const showTypingIndicator =
+  (typist: Name, recipient: Name): Step =>
+  async (page) => {
+    const typistId = await idOf(typist);
+    const matchId = pairId(typistId, await idOf(recipient));
+    // `isTyping` ignores an `until` that is `2 * TYPING_LASTS` or more in the future.
+    const until = Date.now() + 2 * TYPING_LASTS - SECOND;
+    await server.db.doc(typingPath(matchId, typistId)).set({ until });
+    await page.getByLabel(`${typist} is typing`).waitFor();
   };
 
 export const offline = [/net::ERR_|transport errored/, goOffline];

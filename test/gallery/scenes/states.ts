@@ -1,6 +1,23 @@
-import { loner, longApplicant, longMember, warned } from '../extras';
+import {
+  createLapsedIncognitoMember,
+  createMemberWithRefusedSelfie,
+  loner,
+  longApplicant,
+  longMember,
+  warned,
+} from '../extras';
 import type { Scene } from '../scene';
-import { choosePhoto, fail, fill, offline, press, replyTo, see, stall } from '../steps';
+import {
+  choosePhoto,
+  fail,
+  fill,
+  offline,
+  press,
+  replyTo,
+  see,
+  showTypingIndicator,
+  stall,
+} from '../steps';
 
 // prettier-ignore
 export const STATES: Scene[] = [
@@ -17,6 +34,9 @@ export const STATES: Scene[] = [
   ['Imani', fail('chat.send', 'forbidden'), '/chat/:Kofi', fill('Message', 'How is the harvest?'), press('Send'), see('Not sent'), 'message-failed'],
   ['Imani', fail('media.startUpload'), '/edit/photos', press('Add a photo'),
     choosePhoto('Choose from your photos', 'woman-01-b'), see('Tap to retry'), 'upload-failed'],
+  ['Imani', '/chat/:Marcus', see('grandmother'), showTypingIndicator('Marcus', 'Imani'), 'typing'],
+  [createMemberWithRefusedSelfie, '/selfie', see('We couldn’t see your face'), 'selfie-refused'],
+  [createLapsedIncognitoMember, '/discover', see('Incognito is off'), 'incognito-lapsed'],
   [warned, '/discover', see('A warning'), 'warning'],
   ['Zora', '/chat/:Julian', 'chat-gone', '/member/:Vince', 'member-gone'],
   ['Imani', replyTo('lounge.threads', { items: [{ id: 'torn' }], next: null }), '/lounge', /TypeError/, see('ran into a problem'), 'crash'],
